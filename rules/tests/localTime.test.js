@@ -1,0 +1,17 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { formatLocal, fromWallClock, toWallClock } from "../localTime.js";
+
+test("a time shows in the facility's zone, with the zone's name", () => {
+	assert.equal(formatLocal("2027-01-05T14:02:00Z", "America/Chicago"), "Tue, Jan 5, 8:02 AM CST");
+});
+
+test("a zone that the platform refuses shows as UTC and says so", () => {
+	assert.equal(formatLocal("2027-01-05T14:02:00Z", "Nowhere/Yard", "time"), "2:02 PM UTC");
+});
+
+test("a wall clock converts both ways on the day that clocks change", () => {
+	const wall = { year: 2027, month: 2, day: 14, hours: 6, minutes: 30 };
+	assert.equal(fromWallClock(wall, "America/New_York"), "2027-03-14T10:30:00.000Z");
+	assert.deepEqual(toWallClock("2027-03-14T10:30:00.000Z", "America/New_York"), wall);
+});
