@@ -1,0 +1,23 @@
+import express from "express";
+import { notFound } from "./errors.js";
+import { answerError } from "./middleware/answerError.js";
+import { logRequest } from "./middleware/logRequest.js";
+import { webApp } from "./middleware/webApp.js";
+import { mountRoutes } from "./routes/index.js";
+
+function keepPrivate(req, res, next) {
+	res.setHeader("Cache-Control", "no-store");
+	res.setHeader("X-Content-Type-Options", "nosniff");
+	next();
+}
+
+export function createApp() {
+	const app = express().disable("x-powered-by").disable("etag");
+	app.use("/app", webApp);
+	app.use(logRequest, keepPrivate);
+	mountRoutes(app);
+	app.get("/", (req, res) => res.redirect("/app/"));
+	app.use((req, res, next) => next(notFound("address")));
+	app.use(answerError);
+	return app;
+}

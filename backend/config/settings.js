@@ -1,0 +1,27 @@
+import { join } from "node:path";
+import envPaths from "env-paths";
+import { z } from "zod";
+
+const count = z.coerce.number().int();
+
+const variables = z.object({
+	DATABASE_URL: z.string("Set it to PostgreSQL's address, such as postgres://user:password@host/docktally."),
+	HOST: z.string().default("127.0.0.1"),
+	PORT: count.min(0).max(65535).default(4000),
+	PHOTO_DIR: z.string().default(join(envPaths("docktally", { suffix: "" }).data, "photos")),
+	SMTP_URL: z.url({ protocol: /^smtps?$/, error: "Write it as smtp://host:port." }).optional(),
+	MAIL_FROM: z.string().optional(),
+	MAPBOX_TOKEN: z.string().startsWith("pk.", "Use a public token, which starts with pk.").optional(),
+	PUSH_RELAY_URL: z.url({ protocol: /^https?$/, error: "Write it as https://host/path." }).optional(),
+	REQUESTS_PER_MINUTE: count.min(1).default(1200),
+	LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
+});
+
+/** The settings in these environment variables, under the same names. A blank one counts as unset. */
+export function readSettings(environment) {
+	const { data, error } = variables.safeParse(
+		Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== "")),
+	);
+	if (error) throw new Error(error.issues.map(issue => `${issue.path}: ${issue.message}`).join("\n"));
+	return data;
+}

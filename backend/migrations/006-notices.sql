@@ -1,0 +1,16 @@
+CREATE TABLE notices (
+	id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+	company_id uuid NOT NULL,
+	load_id uuid NOT NULL,
+	stop_id uuid NOT NULL,
+	kind text NOT NULL CHECK (kind IN ('warning', 'started', 'departed', 'call')),
+	status text NOT NULL CHECK (status IN ('queued', 'sent', 'failed')),
+	recipient text NOT NULL,
+	note text,
+	created_at timestamptz NOT NULL DEFAULT clock_timestamp(),
+	sent_at timestamptz CHECK ((sent_at IS NOT NULL) = (status = 'sent')),
+	FOREIGN KEY (company_id, load_id) REFERENCES loads (company_id, id),
+	FOREIGN KEY (load_id, stop_id) REFERENCES stops (load_id, id)
+);
+CREATE INDEX ON notices (load_id);
+CREATE UNIQUE INDEX ON notices (stop_id, kind) WHERE kind <> 'call';

@@ -1,0 +1,78 @@
+import { literal, Op } from "sequelize";
+import { notFound } from "../errors.js";
+
+/** A model's usual methods, held to the rows that a scope may reach and run in its transaction. */
+export class ScopedTable {
+	#model;
+	#scope;
+
+	constructor(model, scope) {
+		this.#model = model;
+		this.#scope = scope;
+	}
+
+	#within({ where = {}, ...options } = {}) {
+		const visible = literal(this.#scope.visibleRows(this.#model.tableName));
+		return { ...options, where: { [Op.and]: [visible, where] }, transaction: this.#scope.openTransaction };
+	}
+
+	#owned(values) {
+		return { ...values, companyId: this.#scope.actor?.companyId ?? values.companyId };
+	}
+
+	findAll(options) {
+		return this.#model.findAll(this.#within(options));
+	}
+
+	findOne(options) {
+		return this.#model.findOne(this.#within(options));
+	}
+
+	/** The row with this id, or a 404. */
+	async find(id, options) {
+		const row = await this.findOne({ ...options, where: { ...options?.where, id } });
+		if (!row) throw notFound(this.#model.options.name.singular.replaceAll("_", " "));
+		return row;
+	}
+
+	count(options) {
+		return this.#model.count(this.#within(options));
+	}
+
+	create(values) {
+		return this.#model.create(this.#owned(values), { transaction: this.#scope.openTransaction });
+	}
+
+	bulkCreate(rows, options) {
+		return this.#model.bulkCreate(
+			rows.map(values => this.#owned(values)),
+			{ returning: false, ...options, transaction: this.#scope.openTransaction },
+		);
+	}
+
+	/** Resolves to the rows as they now are. */
+	async update(values, where) {
+		const [, rows] = await this.#model.update(values, this.#within({ where, returning: true }));
+		return rows ?? this.findAll({ where });
+	}
+
+	destroy(where) {
+		return this.#model.destroy(this.#within({ where }));
+	}
+
+	/** `{items, nextCursor}`, ordered by one attribute that is never null. A cursor is the last row's id. */
+	async page({ limit, cursor }, { by, descending = false, where = {}, ...options }) {
+		const table = this.#model.tableName;
+		const key = `${table}.${this.#model.getAttributes()[by].field}, ${table}.id`;
+		const last = `SELECT ${key} FROM ${table} WHERE id = ${this.#model.sequelize.escape(cursor)}`;
+		const after = cursor ? [literal(`(${key}) ${descending ? "<" : ">"} (${last})`)] : [];
+		const direction = descending ? "DESC" : "ASC";
+		const rows = await this.findAll({
+			...options,
+			where: { [Op.and]: [where, ...after] },
+			order: [by, "id"].map(attribute => [attribute, direction]),
+			limit: limit + 1,
+		});
+		return { items: rows.slice(0, limit), nextCursor: rows.length > limit ? rows[limit - 1].id : null };
+	}
+}

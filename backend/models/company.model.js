@@ -1,0 +1,9 @@
+import { DataTypes } from "sequelize";
+import { sequelize } from "../config/database.js";
+import { ID } from "./defineRecord.js";
+
+export const Company = sequelize.define("companies", {
+	id: ID,
+	name: DataTypes.TEXT,
+	createdAt: DataTypes.DATE,
+});

@@ -1,0 +1,11 @@
+import * as server from "../controllers/serverController.js";
+import { ANYONE, PEOPLE } from "./access.js";
+
+export const serverRoutes = {
+	"GET /health": { summary: "Check that the database answers", access: ANYONE, controller: server.health },
+	"GET /config": {
+		summary: "Read what this server is set up for",
+		access: PEOPLE,
+		controller: server.config,
+	},
+};

@@ -1,0 +1,14 @@
+import { Server } from "socket.io";
+
+// WebSocket only, so any process can take any connection. Apps only listen, so what they send is kept small.
+export const io = new Server({ transports: ["websocket"], serveClient: false, maxHttpBufferSize: 4096 });
+
+export const userRoom = userId => `user:${userId}`;
+export const sessionRoom = sessionId => `session:${sessionId}`;
+export const officeRoom = companyId => `office:${companyId}`;
+
+/** Sends to these rooms, on every process, once the scope's transaction has committed. */
+export const broadcast = (scope, rooms, name, message) =>
+	scope.afterCommit(() => io.to(rooms).emit(name, message));
+
+export const disconnect = (scope, rooms) => scope.afterCommit(() => io.in(rooms).disconnectSockets(true));

@@ -1,0 +1,49 @@
+import { literal } from "sequelize";
+import { notFound } from "../../errors.js";
+
+// The JSON comes from the functions in sql/, as text.
+const asJson = builder => ({ attributes: ["id", [literal(`${builder}(loads)`), "json"]], raw: true });
+
+/** A load with its events, documents, notices and claim, as JSON text. */
+export async function loadJson(scope, id) {
+	const [load] = await scope.select("SELECT load_detail_json(loads) AS json FROM loads WHERE id = $1", [id]);
+	if (!load) throw notFound("load");
+	return load.json;
+}
+
+export const findLoad = async (scope, id) => JSON.parse(await loadJson(scope, id));
+
+/** The loads that these findAll options pick, each with its record. */
+export async function findLoads(scope, options) {
+	const rows = await scope.loads.findAll({ ...options, ...asJson("load_detail_json") });
+	return rows.map(row => JSON.parse(row.json));
+}
+
+/** A page of loads without their records, latest first, as JSON text. */
+export async function pageOfLoads(scope, paging, options) {
+	const page = await scope.loads.page(paging, {
+		by: "createdAt",
+		descending: true,
+		...options,
+		...asJson("load_json"),
+	});
+	return `{"items":[${page.items.map(row => row.json)}],"nextCursor":${JSON.stringify(page.nextCursor)}}`;
+}
+
+async function lockWhere(tx, condition, id) {
+	const [row] = await tx.select(`SELECT locked_load_json(loads) AS json FROM loads WHERE ${condition}`, [id]);
+	const load = row && JSON.parse(row.json);
+	// The load may have gone to another driver while this waited for the lock.
+	if (!load || (tx.actor.role === "driver" && load.driverId !== tx.actor.id)) throw notFound("load");
+	return load;
+}
+
+/** The load, locked until the transaction ends. Whatever changes a load or its record starts here. */
+export const lockLoad = (tx, id) => lockWhere(tx, "id = $1", id);
+
+export const lockLoadOfStop = (tx, stopId) => lockWhere(tx, "id = load_of_stop($1)", stopId);
+
+export async function findLatestPolicy(scope) {
+	const load = await scope.loads.findOne({ attributes: ["policy"], order: [["createdAt", "DESC"]] });
+	return load?.policy ?? null;
+}

@@ -1,0 +1,44 @@
+import { after } from "node:test";
+import { smtpMailer } from "../../adapters/smtpMailer.js";
+import { readSettings } from "../../config/settings.js";
+import { startServer } from "../../startServer.js";
+import { apiClient } from "./apiClient.js";
+import { startMailbox } from "./mailbox.js";
+import { memoryPhotoStore } from "./memoryPhotoStore.js";
+import { throwawayDatabase } from "./throwawayDatabase.js";
+
+/** The server in this process, on a database of its own, until the test file ends. Call it once a file. */
+export async function testServer(variables) {
+	const [database, mailbox] = await Promise.all([throwawayDatabase(), startMailbox()]);
+	const settings = readSettings({
+		DATABASE_URL: database.url,
+		PORT: "0",
+		LOG_LEVEL: "error",
+		REQUESTS_PER_MINUTE: "100000",
+		...mailbox.settings,
+		...variables,
+	});
+	const photoStore = memoryPhotoStore();
+	const pushes = [];
+	const pushSender = { send: async (token, title, body, data) => pushes.push({ token, title, body, data }) };
+	const { port, stop } = await startServer({
+		settings,
+		mailer: smtpMailer(settings),
+		photoStore,
+		pushSender,
+	});
+
+	after(async () => {
+		await stop();
+		await Promise.all([mailbox.stop(), database.drop()]);
+	});
+
+	/** Makes every waiting job due, as if its delay had passed. */
+	const hurryJobs = () =>
+		database.sql(
+			"SELECT graphile_worker.reschedule_jobs(array_agg(id), run_at => now()) FROM graphile_worker.jobs",
+		);
+
+	const url = `http://127.0.0.1:${port}`;
+	return { url, nobody: apiClient(url), sql: database.sql, mailbox, photoStore, pushes, hurryJobs };
+}
