@@ -1,3 +1,5 @@
+import { formatLocal } from "./localTime.js";
+
 export const STATUS_LABELS = {
 	assigned: "Assigned",
 	active: "Active",
@@ -34,4 +36,13 @@ export function placeLabel(facility) {
 export function laneLabel({ stops }) {
 	const from = placeLabel(stops[0].facility);
 	return stops.length > 1 ? `${from} to ${placeLabel(stops.at(-1).facility)}` : from;
+}
+
+/** "Mon, Jan 4, 8:00 AM CST to 10:00 AM", or "No appointment". */
+export function appointmentLabel({ appointmentAt, appointmentEndAt, facility }, style = "dayTime") {
+	if (!appointmentAt) return "No appointment";
+	const local = (time, as) => formatLocal(time, facility.timeZone, as);
+	if (!appointmentEndAt) return local(appointmentAt, style);
+	const sameDay = local(appointmentAt, "date") === local(appointmentEndAt, "date");
+	return `${local(appointmentAt, style)} to ${local(appointmentEndAt, sameDay ? "time" : style)}`;
 }

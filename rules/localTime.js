@@ -50,3 +50,6 @@ export function toWallClock(time, timeZone) {
 
 export const fromWallClock = ({ year, month, day, hours = 0, minutes = 0 }, timeZone) =>
 	toIso(new TZDate(year, month, day, hours, minutes, timeZone).getTime());
+
+/** "CST" */
+export const zoneName = (time, timeZone) => formatLocal(time, timeZone, "zonedTime").split(" ").at(-1);

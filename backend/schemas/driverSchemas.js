@@ -3,7 +3,7 @@ import { TRACKING_STATES } from "@docktally/rules/phoneHealth";
 import { EVENT_KINDS } from "@docktally/rules/stopOrder";
 import { DAY, toMs } from "@docktally/rules/units";
 import { z } from "zod";
-import { clearable, id, text, time } from "./basics.js";
+import { clearable, text, time } from "./basics.js";
 
 const EARTH_GIRTH_M = 40_075_000;
 const meters = z.number().min(0).max(EARTH_GIRTH_M);

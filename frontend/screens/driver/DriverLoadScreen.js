@@ -1,0 +1,61 @@
+import { laneLabel } from "@docktally/rules/labels";
+import { currentStop, isOnSite } from "@docktally/rules/loadStatus";
+import { policySentence } from "@docktally/rules/policySentence";
+import { useNavigation } from "@react-navigation/native";
+import { Banner } from "../../components/Banner";
+import { Card } from "../../components/Card";
+import { SyncBanner } from "../../components/driver/SyncBanner";
+import { LoadedScreen } from "../../components/LoadedScreen";
+import { StatusPill } from "../../components/Pill";
+import { Screen } from "../../components/Screen";
+import { LoadTotal } from "../../components/stops/LoadTotal";
+import { StopHeading } from "../../components/stops/StopHeading";
+import { StopTimer } from "../../components/stops/StopTimers";
+import { SectionLabel, Text } from "../../components/Text";
+import { useDriverLoad } from "../../hooks/useDriverLoad";
+import { NextAction } from "./StopActions";
+
+function LoadDetail({ load, onRefresh }) {
+	const navigation = useNavigation();
+	const current = currentStop(load);
+	return (
+		<Screen
+			back
+			narrow
+			title={load.reference}
+			subtitle={laneLabel(load)}
+			badge={<StatusPill status={load.status} />}
+			footer={current && isOnSite(current) && <NextAction load={load} stop={current} />}
+			onRefresh={onRefresh}
+		>
+			<SyncBanner />
+			{load.cancelledAt && (
+				<Banner tone="red" message="Your dispatcher cancelled this load. Tracking has stopped." />
+			)}
+			<SectionLabel>Stops</SectionLabel>
+			{load.stops.map(stop => (
+				<Card key={stop.id} onPress={() => navigation.navigate("Stop", { loadId: load.id, stopId: stop.id })}>
+					<StopHeading stop={stop}>
+						<StatusPill status={stop.status} />
+					</StopHeading>
+					{stop.arrivedAt && <StopTimer load={load} stop={stop} />}
+				</Card>
+			))}
+			<Card title="Detention on this load">
+				<LoadTotal load={load} />
+				<Text variant="small" tone="muted">
+					{policySentence(load.policy)}
+				</Text>
+			</Card>
+		</Screen>
+	);
+}
+
+export function DriverLoadScreen({ route }) {
+	const query = useDriverLoad(route.params.loadId);
+	return (
+		<LoadedScreen narrow title="Load" query={query}>
+			{load => <LoadDetail load={load} onRefresh={query.refetch} />}
+		</LoadedScreen>
+	);
+}

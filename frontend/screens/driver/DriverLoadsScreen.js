@@ -1,0 +1,50 @@
+import { currentStop } from "@docktally/rules/loadStatus";
+import { toMs } from "@docktally/rules/units";
+import { SyncBanner } from "../../components/driver/SyncBanner";
+import { EmptyState } from "../../components/EmptyState";
+import { Loaded } from "../../components/Loaded";
+import { Screen } from "../../components/Screen";
+import { SectionLabel } from "../../components/Text";
+import { useDriverLoads } from "../../hooks/useDriverLoads";
+import { ActiveLoadCard, UpcomingLoadCard } from "./LoadCards";
+
+const dueAt = load => toMs(currentStop(load).appointmentAt ?? load.createdAt);
+
+const soonestFirst = (loads, status) =>
+	loads.filter(load => load.status === status).sort((one, other) => dueAt(one) - dueAt(other));
+
+function OpenLoads({ loads }) {
+	const active = soonestFirst(loads, "active");
+	const upcoming = soonestFirst(loads, "assigned");
+	if (!active.length && !upcoming.length) {
+		return (
+			<EmptyState
+				icon="cube-outline"
+				title="No loads assigned yet."
+				message="When your dispatcher assigns you a load, it appears here by itself."
+			/>
+		);
+	}
+	return (
+		<>
+			{active.length > 0 && <SectionLabel>Now</SectionLabel>}
+			{active.map(load => (
+				<ActiveLoadCard key={load.id} load={load} />
+			))}
+			{upcoming.length > 0 && <SectionLabel>Upcoming</SectionLabel>}
+			{upcoming.map(load => (
+				<UpcomingLoadCard key={load.id} load={load} />
+			))}
+		</>
+	);
+}
+
+export function DriverLoadsScreen() {
+	const query = useDriverLoads();
+	return (
+		<Screen narrow title="Loads" onRefresh={query.refetch}>
+			{query.data && <SyncBanner />}
+			<Loaded query={query}>{loads => <OpenLoads loads={loads} />}</Loaded>
+		</Screen>
+	);
+}

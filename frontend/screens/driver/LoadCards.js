@@ -1,0 +1,56 @@
+import { dotted, formatCount } from "@docktally/rules/format";
+import { appointmentLabel, laneLabel, placeLabel, STOP_TYPE_LABELS } from "@docktally/rules/labels";
+import { currentStop, isOnSite } from "@docktally/rules/loadStatus";
+import { useNavigation } from "@react-navigation/native";
+import { Card } from "../../components/Card";
+import { Divider, Stack } from "../../components/Layout";
+import { StatusPill } from "../../components/Pill";
+import { StopHeading } from "../../components/stops/StopHeading";
+import { StopTimer } from "../../components/stops/StopTimers";
+import { Tappable } from "../../components/Tappable";
+import { Text } from "../../components/Text";
+import { NextAction } from "./StopActions";
+
+const Plan = ({ stop, place }) => (
+	<>
+		<Divider />
+		<Text variant="small" tone="muted">
+			{dotted(stop.appointmentAt && appointmentLabel(stop), place)}
+		</Text>
+	</>
+);
+
+export function ActiveLoadCard({ load }) {
+	const navigation = useNavigation();
+	const stop = currentStop(load);
+	return (
+		<Card>
+			<Tappable onPress={() => navigation.navigate("Load", { loadId: load.id })}>
+				<Stack>
+					<StopHeading stop={stop} tone="blue" detail={dotted(load.reference, STOP_TYPE_LABELS[stop.type])}>
+						<StatusPill status={isOnSite(stop) ? stop.status : load.status} />
+					</StopHeading>
+					{isOnSite(stop) ? (
+						<StopTimer load={load} stop={stop} />
+					) : (
+						<Plan stop={stop} place={placeLabel(stop.facility)} />
+					)}
+				</Stack>
+			</Tappable>
+			{isOnSite(stop) && <NextAction load={load} stop={stop} />}
+		</Card>
+	);
+}
+
+export function UpcomingLoadCard({ load }) {
+	const navigation = useNavigation();
+	const [stop] = load.stops;
+	return (
+		<Card onPress={() => navigation.navigate("Load", { loadId: load.id })}>
+			<StopHeading stop={stop} detail={dotted(load.reference, formatCount(load.stops.length, "stop"))}>
+				<StatusPill status={load.status} />
+			</StopHeading>
+			<Plan stop={stop} place={laneLabel(load)} />
+		</Card>
+	);
+}

@@ -1,0 +1,11 @@
+import { DriverLoadScreen } from "./DriverLoadScreen";
+import { DriverLoadsScreen } from "./DriverLoadsScreen";
+import { HistoryScreen } from "./HistoryScreen";
+import { StopScreen } from "./StopScreen";
+
+export const driverScreens = {
+	Loads: { component: DriverLoadsScreen, path: "loads", icon: "cube", tab: true },
+	History: { component: HistoryScreen, path: "history", icon: "time", tab: true },
+	Load: { component: DriverLoadScreen, path: "loads/:loadId", section: "Loads" },
+	Stop: { component: StopScreen, path: "loads/:loadId/stops/:stopId", section: "Loads" },
+};

@@ -1,0 +1,8 @@
+export const files = {
+	/** Hands a file to the user, as a download. */
+	async save({ name, type, bytes }) {
+		const href = URL.createObjectURL(new Blob([bytes], { type }));
+		Object.assign(document.createElement("a"), { href, download: name }).click();
+		URL.revokeObjectURL(href);
+	},
+};

@@ -1,0 +1,4 @@
+import { persistedStore } from "./persistedStore";
+
+/** `scheme` is system, light or dark. */
+export const appearanceStore = persistedStore("appearance", { scheme: "system" });
