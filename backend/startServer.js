@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 import { createApp } from "./app.js";
-import { connectDatabase, sequelize } from "./config/database.js";
+import { connectDatabase, plainPool, sequelize } from "./config/database.js";
 import { logger } from "./config/logger.js";
 import { migrate } from "./config/migrate.js";
 import { runtime } from "./config/runtime.js";
@@ -13,22 +13,23 @@ import { stopPools } from "./workers/pools.js";
 const KEEP_ALIVE_MS = 75_000;
 
 /** Migrates, then listens. `stop` finishes the requests and jobs under way. */
-export async function startServer({ settings, mailer, photoStore, pushSender, app = createApp() }) {
+export async function startServer({ settings, mailer, photoStore, pushSender, app = createApp(settings) }) {
 	logger.level = settings.LOG_LEVEL;
-	const pool = connectDatabase(settings.DATABASE_URL);
+	connectDatabase(settings.DATABASE_URL);
+	const pool = plainPool(settings.DATABASE_URL, 6);
 	Object.assign(runtime, { settings, mailer, photoStore, pushSender, pool });
 	await migrate(pool);
 
-	const jobs = await startJobs(pool);
+	const stopJobs = await startJobs(pool);
 	const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
-	const io = attachSockets(server, pool);
+	const closeServer = attachSockets(server, settings.DATABASE_URL);
 	await once(server.listen({ port: settings.PORT, host: settings.HOST, backlog: 4096 }), "listening");
 
 	async function stop() {
 		// A connection that was busy at the signal would otherwise be kept alive after its answer.
 		const sweep = setInterval(() => server.closeIdleConnections(), 50);
 		server.prependListener("request", (req, res) => res.setHeader("Connection", "close"));
-		await Promise.all([io.close(), jobs.stop()]);
+		await Promise.all([closeServer(), stopJobs()]);
 		clearInterval(sweep);
 		await Promise.all([sequelize.close(), pool.end(), stopPools()]);
 	}

@@ -12,7 +12,7 @@ import { device } from "./services/device";
 import { setUpDriverWork } from "./services/driver/setUpDriverWork";
 import { queryClient } from "./services/queryClient";
 
-function App() {
+function App({ children }) {
 	if (!useLaunch()) return null;
 	return (
 		<GestureHandlerRootView style={styles.root}>
@@ -24,6 +24,7 @@ function App() {
 								<CrashGuard>
 									<RoleNavigator />
 								</CrashGuard>
+								{children}
 							</ConfirmProvider>
 						</ToastProvider>
 					</ThemeProvider>

@@ -3,7 +3,7 @@ import { parseIntoClientConfig } from "pg-connection-string";
 import { Sequelize } from "sequelize";
 import { logger } from "./logger.js";
 
-const CONNECT_TIMEOUT_MS = 5000;
+const CONNECTION = { keepAlive: true, connectionTimeoutMillis: 10_000 };
 
 // Counts and cents stay far below 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -15,16 +15,18 @@ export const sequelize = new Sequelize({
 	define: { underscored: true, freezeTableName: true, timestamps: false },
 });
 
-/** Points Sequelize at the database, and returns a plain pool on it for the job queue and the sockets. */
 export function connectDatabase(url) {
 	const { user, password, host, port, database, ...options } = parseIntoClientConfig(url);
-	const dialectOptions = { ...options, keepAlive: true, connectionTimeoutMillis: CONNECT_TIMEOUT_MS };
+	const dialectOptions = { ...options, ...CONNECTION };
 	sequelize.beforeConnect(config =>
 		Object.assign(config, { username: user, password, host, port, database, dialectOptions }),
 	);
+}
 
-	const pool = new pg.Pool({ connectionString: url, max: 8, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+/** A plain pool, for the libraries that ask for one. */
+export function plainPool(url, max) {
 	const noteLoss = err => logger.warn({ err }, "A database connection was lost");
-	pool.on("error", noteLoss).on("connect", client => client.on("error", noteLoss));
-	return pool;
+	return new pg.Pool({ connectionString: url, max, ...CONNECTION })
+		.on("error", noteLoss)
+		.on("connect", client => client.on("error", noteLoss));
 }

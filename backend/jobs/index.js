@@ -1,3 +1,4 @@
+import { MINUTE } from "@docktally/rules/units";
 import { Logger, run } from "graphile-worker";
 import { logger } from "../config/logger.js";
 import { scopeOf } from "../models/scope.js";
@@ -19,8 +20,13 @@ const queueLogger = new Logger(
 	() => (level, message) => logger[level === "error" ? "warn" : "debug"](message),
 );
 
-export const startJobs = pool =>
-	run({
+// The queue would leave a killed process's jobs locked for four hours. None of ours runs for three minutes.
+const FREE_ABANDONED_JOBS = `SELECT graphile_worker.force_unlock_workers(array_agg(locked_by))
+	FROM graphile_worker.jobs WHERE locked_at < now() - interval '3 minutes' HAVING count(*) > 0`;
+
+/** Works the queue until the returned function is called. */
+export async function startJobs(pool) {
+	const runner = await run({
 		pgPool: pool,
 		concurrency: 4,
 		noHandleSignals: true,
@@ -28,3 +34,12 @@ export const startJobs = pool =>
 		parsedCronItems: [],
 		taskList: Object.fromEntries(Object.entries(TASKS).map(([name, task]) => [name, inCompanyScope(task)])),
 	});
+	const sweep = () =>
+		pool.query(FREE_ABANDONED_JOBS).catch(err => logger.warn({ err }, "The job sweep failed"));
+	const sweeping = setInterval(sweep, MINUTE);
+	await sweep();
+	return () => {
+		clearInterval(sweeping);
+		return runner.stop();
+	};
+}

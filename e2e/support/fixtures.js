@@ -1,11 +1,6 @@
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import { test as base, expect } from "@playwright/test";
 import { newCarrier } from "../../backend/tests/support/carrier.js";
-import { startMailbox } from "../../backend/tests/support/mailbox.js";
-import { serverProcess } from "../../backend/tests/support/serverProcess.js";
-import { throwawayDatabase } from "../../backend/tests/support/throwawayDatabase.js";
+import { productionSite } from "../../backend/tests/support/productionSite.js";
 
 export { expect };
 
@@ -27,16 +22,10 @@ export const test = base.extend({
 	server: [
 		// eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
 		async ({}, use) => {
-			const [database, mailbox] = await Promise.all([throwawayDatabase(), startMailbox()]);
-			const PHOTO_DIR = await mkdtemp(join(tmpdir(), "docktally-photos-"));
-			const { url, stop } = await serverProcess({
-				DATABASE_URL: database.url,
-				PHOTO_DIR,
-				...mailbox.settings,
-			});
-			await use({ url, mailbox, sql: database.sql });
-			await stop();
-			await Promise.all([mailbox.stop(), database.drop(), rm(PHOTO_DIR, { recursive: true })]);
+			const site = await productionSite();
+			const { url } = await site.start();
+			await use({ url, mailbox: site.mailbox, sql: site.database.sql });
+			await site.close();
 		},
 		{ scope: "worker" },
 	],
