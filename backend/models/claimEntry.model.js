@@ -6,6 +6,9 @@ export const ClaimEntry = defineRecord("claim_entries", {
 	kind: DataTypes.TEXT,
 	cents: DataTypes.BIGINT,
 	note: DataTypes.TEXT,
+	recipient: DataTypes.TEXT,
+	mailStatus: DataTypes.TEXT,
 	userId: DataTypes.UUID,
 	at: DataTypes.DATE,
+	enteredAt: DataTypes.DATE,
 });

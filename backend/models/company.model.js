@@ -5,5 +5,9 @@ import { ID } from "./defineRecord.js";
 export const Company = sequelize.define("companies", {
 	id: ID,
 	name: DataTypes.TEXT,
+	address: DataTypes.TEXT,
+	phone: DataTypes.TEXT,
+	mcNumber: DataTypes.TEXT,
+	payTo: DataTypes.TEXT,
 	createdAt: DataTypes.DATE,
 });
