@@ -16,7 +16,7 @@ const tiers = z
 	});
 
 const withoutBlanks = policy =>
-	Object.fromEntries(Object.entries(policy).filter(([, term]) => term !== null));
+	Object.fromEntries(Object.entries(policy).filter(([, term]) => term !== null && term?.length !== 0));
 
 // Strict, because a misspelt term that was dropped would price the load wrongly.
 export const policySchema = z
