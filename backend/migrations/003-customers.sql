@@ -9,6 +9,8 @@ CREATE TABLE customers (
 	notices_on boolean NOT NULL DEFAULT false,
 	notice_lead_minutes integer NOT NULL DEFAULT 30 CHECK (notice_lead_minutes BETWEEN 0 AND 600),
 	claim_window_hours integer CHECK (claim_window_hours > 0),
-	UNIQUE (company_id, id)
+	UNIQUE (company_id, id),
+	CONSTRAINT notices_have_address CHECK (email IS NOT NULL OR NOT notices_on)
 );
 CREATE INDEX ON customers (company_id, name, id);
+CREATE INDEX ON customers (company_id, name, id) WHERE email IS NULL;

@@ -5,7 +5,9 @@ CREATE TABLE notices (
 	stop_id uuid NOT NULL,
 	kind text NOT NULL CHECK (kind IN ('warning', 'started', 'departed', 'call')),
 	status text NOT NULL CHECK (status IN ('queued', 'sent', 'failed')),
+	-- The addresses of a mail, or who took a call.
 	recipient text NOT NULL,
+	-- What was said on a call, or why a mail failed.
 	note text,
 	created_at timestamptz NOT NULL DEFAULT clock_timestamp(),
 	sent_at timestamptz CHECK ((sent_at IS NOT NULL) = (status = 'sent')),
@@ -13,4 +15,14 @@ CREATE TABLE notices (
 	FOREIGN KEY (load_id, stop_id) REFERENCES stops (load_id, id)
 );
 CREATE INDEX ON notices (load_id);
+CREATE INDEX ON notices (company_id, created_at) WHERE status = 'failed';
 CREATE UNIQUE INDEX ON notices (stop_id, kind) WHERE kind <> 'call';
+
+-- What the dispatchers have been mailed about, so that each reminder goes once.
+CREATE TABLE office_reminders (
+	id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+	company_id uuid NOT NULL REFERENCES companies,
+	stop_id uuid NOT NULL REFERENCES stops,
+	kind text NOT NULL CHECK (kind IN ('untold', 'claimDeadline')),
+	UNIQUE (stop_id, kind)
+);
