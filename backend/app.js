@@ -11,8 +11,8 @@ function keepPrivate(req, res, next) {
 	next();
 }
 
-export function createApp() {
-	const app = express().disable("x-powered-by").disable("etag");
+export function createApp({ TRUST_PROXY = 0 } = {}) {
+	const app = express().disable("x-powered-by").disable("etag").set("trust proxy", TRUST_PROXY);
 	app.use("/app", webApp);
 	app.use(logRequest, keepPrivate);
 	mountRoutes(app);

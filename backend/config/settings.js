@@ -4,6 +4,12 @@ import { z } from "zod";
 
 const count = z.coerce.number().int();
 
+const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal("loopback")]);
+const proxyAddresses = z
+	.string()
+	.transform(list => list.split(",").map(address => address.trim()))
+	.pipe(z.array(proxyAddress));
+
 const variables = z.object({
 	DATABASE_URL: z.string("Set it to PostgreSQL's address, such as postgres://user:password@host/docktally."),
 	HOST: z.string().default("127.0.0.1"),
@@ -14,6 +20,12 @@ const variables = z.object({
 	MAPBOX_TOKEN: z.string().startsWith("pk.", "Use a public token, which starts with pk.").optional(),
 	PUSH_RELAY_URL: z.url({ protocol: /^https?$/, error: "Write it as https://host/path." }).optional(),
 	REQUESTS_PER_MINUTE: count.min(1).default(1200),
+	TRUST_PROXY: z
+		.union([count.min(0), proxyAddresses], "Give the number of proxies, their addresses, or loopback.")
+		.default(0),
+	NEW_COMPANIES: z.enum(["open", "closed"], "Set it to open or closed.").default("open"),
+	MAILS_PER_DAY: count.min(1).default(500),
+	PHOTO_MB_PER_COMPANY: count.min(1).default(10_000),
 	LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
 });
 

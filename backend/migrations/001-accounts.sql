@@ -45,6 +45,35 @@ CREATE TABLE invites (
 );
 CREATE INDEX ON invites (company_id, expires_at, id);
 
+CREATE TABLE reset_codes (
+	id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+	company_id uuid NOT NULL,
+	user_id uuid NOT NULL,
+	code_hash text NOT NULL,
+	expires_at timestamptz NOT NULL,
+	FOREIGN KEY (company_id, user_id) REFERENCES users (company_id, id)
+);
+CREATE INDEX ON reset_codes (user_id);
+
+CREATE TABLE api_keys (
+	id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+	company_id uuid NOT NULL REFERENCES companies,
+	name text NOT NULL CHECK (name <> ''),
+	token_hash text NOT NULL UNIQUE,
+	-- The key's last characters, by which a dispatcher tells it from the others.
+	ending text NOT NULL,
+	created_at timestamptz NOT NULL DEFAULT now(),
+	last_used_at timestamptz
+);
+CREATE INDEX ON api_keys (company_id, created_at, id);
+
+-- rate-limiter-flexible's counters, in the columns that it expects.
+CREATE TABLE allowances (
+	key varchar(255) PRIMARY KEY,
+	points integer NOT NULL DEFAULT 0,
+	expire bigint
+);
+
 -- Socket messages too long for NOTIFY pass between processes through this table.
 CREATE TABLE socket_io_attachments (
 	id bigserial UNIQUE,

@@ -10,4 +10,5 @@ export const User = defineRecord("users", {
 	remindersOn: DataTypes.BOOLEAN,
 	tracking: DataTypes.TEXT,
 	deactivatedAt: DataTypes.DATE,
+	createdAt: DataTypes.DATE,
 });

@@ -1,6 +1,9 @@
 import { Op } from "sequelize";
 import { containing } from "../../models/scope.js";
 
+// A deleted account is deactivated too, but has no e-mail address and never comes back.
+const DEACTIVATED = { deactivatedAt: { [Op.ne]: null }, email: { [Op.ne]: null } };
+
 export const userJson = ({ id, companyId, role, name, email, remindersOn, tracking, deactivatedAt }) => ({
 	id,
 	companyId,
@@ -12,9 +15,9 @@ export const userJson = ({ id, companyId, role, name, email, remindersOn, tracki
 	deactivatedAt,
 });
 
-export async function pageOfUsers(scope, { role, q, ...paging }) {
+export async function pageOfUsers(scope, { role, status, q, ...paging }) {
 	const where = {
-		deactivatedAt: null,
+		...(status === "deactivated" ? DEACTIVATED : { deactivatedAt: null }),
 		...(role && { role }),
 		...(q && { [Op.or]: [{ name: containing(q) }, { email: containing(q) }] }),
 	};

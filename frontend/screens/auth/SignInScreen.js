@@ -1,27 +1,33 @@
-import { Card } from "../../components/Card";
-import { Form } from "../../components/forms/Form";
+import { Button } from "../../components/Button";
+import { CurrentPasswordField } from "../../components/forms/SecretFields";
 import { SubmitBar } from "../../components/forms/SubmitBar";
-import { EmailField, PasswordField } from "../../components/forms/TextField";
-import { Screen } from "../../components/Screen";
+import { EmailField } from "../../components/forms/TextField";
 import { useApiForm } from "../../hooks/useApiForm";
-import { api } from "../../services/api";
+import { requestSession } from "../../services/session";
 import { sessionStore } from "../../stores/sessionStore";
+import { AuthFrame } from "./AuthFrame";
 
-export function SignInScreen() {
+export function SignInScreen({ navigation }) {
 	const form = useApiForm({
 		defaultValues: { email: "", password: "" },
-		save: values => api.post("/auth/signin", values),
+		save: values => requestSession("/auth/signin", values),
 		onSaved: sessionStore.update,
 	});
 	return (
-		<Screen narrow title="Sign in">
-			<Form form={form}>
-				<Card>
-					<EmailField name="email" label="E-mail" autoComplete="email" />
-					<PasswordField name="password" label="Password" autoComplete="current-password" />
-					<SubmitBar label="Sign in" />
-				</Card>
-			</Form>
-		</Screen>
+		<AuthFrame
+			form={form}
+			title="Sign in"
+			subtitle="Welcome back."
+			footer={<Button label="Create an account" onPress={() => navigation.navigate("SignUp")} />}
+		>
+			<EmailField name="email" label="E-mail" icon="mail-outline" autoComplete="email" />
+			<CurrentPasswordField name="password" label="Password" />
+			<SubmitBar label="Sign in" />
+			<Button
+				kind="link"
+				label="Forgot your password?"
+				onPress={() => navigation.navigate("ResetPassword")}
+			/>
+		</AuthFrame>
 	);
 }
