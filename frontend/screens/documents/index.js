@@ -1,1 +1,10 @@
-export const documentScreens = {};
+import { AddDocumentScreen } from "./AddDocumentScreen";
+
+export const documentScreens = {
+	AddDocument: {
+		component: AddDocumentScreen,
+		path: "loads/:loadId/add-document",
+		title: "Add document",
+		section: "Loads",
+	},
+};

@@ -1,1 +1,37 @@
-export function setUpNotifications() {}
+import pLimit from "p-limit";
+import { sessionStore } from "../../stores/sessionStore";
+import { device } from "../device";
+import { addDuty } from "../driver/duties";
+import { syncDriver } from "../driver/sync";
+import { announceNews } from "./announceNews";
+import { fromMessage, notifyOnce } from "./notifyOnce";
+import { openTappedLoads } from "./openTappedLoads";
+import { planReminders } from "./planReminders";
+import { savePushToken } from "./savePushToken";
+
+const isDriving = async () => (await sessionStore.read()).user?.role === "driver";
+
+function oneAtATime(work) {
+	const inTurn = pLimit(1);
+	return () => inTurn(work);
+}
+
+async function hearPush(message) {
+	if (!(await isDriving())) return;
+	if (message.data.key) await notifyOnce(fromMessage(message));
+	await syncDriver();
+}
+
+export function setUpNotifications() {
+	const replan = oneAtATime(planReminders);
+	addDuty(replan);
+	addDuty(oneAtATime(announceNews));
+	// It needs the network, so it is not waited for, and the next sync tries again.
+	addDuty(async () => void savePushToken().catch(() => {}));
+	sessionStore.subscribe(
+		({ user }, before) => user && before.user && user.remindersOn !== before.user.remindersOn && replan(),
+	);
+
+	device.push.onReceive(hearPush);
+	openTappedLoads();
+}

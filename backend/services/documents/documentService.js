@@ -1,0 +1,80 @@
+import { randomUUID } from "node:crypto";
+import { documentRefusal } from "@docktally/rules/documentLimit";
+import { UniqueConstraintError } from "sequelize";
+import { runtime } from "../../config/runtime.js";
+import { conflict, Refusal, tooLarge } from "../../errors.js";
+import { afterLoadChange } from "../loads/loadChanges.js";
+import { findLoad, lockLoad, lockLoadOfStop } from "../loads/loadReader.js";
+import { prepareFiles, readPhoto, removeFiles, writeFiles } from "./photoFiles.js";
+
+function documentJson(row) {
+	const { companyId, bytes, withdrawnAt, ...document } = row.get();
+	return { ...document, uploadState: "done" };
+}
+
+async function checkAllowance(scope, moreBytes) {
+	const megabytes = runtime.settings.PHOTO_MB_PER_COMPANY;
+	const usage = await scope.wholeCompany.photoUsage.findOne();
+	if ((usage?.bytes ?? 0) + moreBytes > megabytes * 1024 * 1024) {
+		throw tooLarge(
+			`Your company has used its ${megabytes} MB for photos. Ask whoever runs the server for more.`,
+		);
+	}
+}
+
+async function noteChange(tx, loadId) {
+	await tx.loads.update({ updatedAt: new Date() }, { id: loadId });
+	await afterLoadChange(tx, await findLoad(tx, loadId));
+}
+
+async function saveDocument(tx, values) {
+	const load = await lockLoadOfStop(tx, values.stopId);
+	const twin = await tx.documents.findOne({ where: { id: values.id } });
+	if (twin) return twin;
+	// An edit may have dropped the stop while this waited for the lock.
+	await tx.stops.find(values.stopId);
+	const refusal = documentRefusal(load.documents);
+	if (refusal) throw conflict(refusal);
+
+	const row = await tx.documents.create(values).catch(error => {
+		throw error instanceof UniqueConstraintError ? conflict("Another document has this id.") : error;
+	});
+	// The insert locked the company's total, so racing uploads can't each slip under the allowance.
+	await checkAllowance(tx, 0);
+	await noteChange(tx, load.id);
+	return row;
+}
+
+/** Adds a photo to a stop, once however often it is sent. Its files are on disk before its row exists. */
+export async function addDocument(scope, { id = randomUUID(), ...fields }, upload) {
+	const { loadId } = await scope.stops.find(fields.stopId);
+	const repeat = await scope.documents.findOne({ where: { id } });
+	if (repeat) return documentJson(repeat);
+
+	const { files, bytes } = await prepareFiles(upload);
+	await checkAllowance(scope, bytes);
+	const storageKey = await writeFiles(scope, loadId, files);
+	try {
+		const row = await scope.transaction(tx => saveDocument(tx, { ...fields, id, loadId, storageKey, bytes }));
+		if (row.storageKey !== storageKey) await removeFiles(storageKey);
+		return documentJson(row);
+	} catch (error) {
+		// After any other failure the commit may have gone through, so the files must stay.
+		if (error instanceof Refusal) await removeFiles(storageKey);
+		throw error;
+	}
+}
+
+export async function findPhoto(scope, id, size) {
+	const { storageKey } = await scope.documents.find(id, { where: { withdrawnAt: null } });
+	return readPhoto(storageKey, size);
+}
+
+/** The row stays, so that a late repeat of the upload doesn't bring the photo back. */
+export const withdrawDocument = (scope, id) =>
+	scope.transaction(async tx => {
+		const { loadId } = await tx.documents.find(id);
+		await lockLoad(tx, loadId);
+		await tx.documents.update({ withdrawnAt: new Date() }, { id, withdrawnAt: null });
+		await noteChange(tx, loadId);
+	});

@@ -1,0 +1,52 @@
+import { randomUUID } from "node:crypto";
+import { logger } from "../../config/logger.js";
+import { runtime } from "../../config/runtime.js";
+import { badField, tooLarge, unavailable } from "../../errors.js";
+import { offThread } from "../../workers/pools.js";
+
+const DISK_BLOCK_BYTES = 4096;
+const SIZES = ["photo", "thumbnail"];
+
+const keyOf = (storageKey, size) =>
+	size === "photo" ? storageKey : storageKey.replace(".jpg", `.${size}.jpg`);
+
+const storageFault = message => err => {
+	logger.error({ err }, "The photo store failed");
+	throw unavailable(message);
+};
+
+/** The files to keep for an upload, and the `bytes` that they will take up. Refuses all but a sound JPEG. */
+export async function prepareFiles(upload) {
+	const { files, unreadable, oversized } = await offThread("photo", upload);
+	if (unreadable) throw badField("photo", unreadable);
+	if (oversized) throw tooLarge(oversized);
+	const blocks = SIZES.reduce((sum, size) => sum + Math.ceil(files[size].length / DISK_BLOCK_BYTES), 0);
+	return { files, bytes: blocks * DISK_BLOCK_BYTES };
+}
+
+export const removeFiles = storageKey =>
+	Promise.all(SIZES.map(size => runtime.photoStore.remove(keyOf(storageKey, size))));
+
+/** Stores the files under a key of their own, so that no other upload can overwrite or remove them. */
+export async function writeFiles(scope, loadId, files) {
+	const storageKey = `${scope.actor.companyId}/${randomUUID()}.jpg`;
+	try {
+		for (const size of SIZES) await runtime.photoStore.write(keyOf(storageKey, size), files[size]);
+	} catch (error) {
+		await Promise.allSettled([removeFiles(storageKey)]);
+		storageFault("The server can't store photos right now. Its disk may be full. Try again later.")(error);
+	}
+	return storageKey;
+}
+
+/** `size` is "photo" or "thumbnail". */
+export const readPhoto = (storageKey, size = "photo") =>
+	runtime.photoStore
+		.read(keyOf(storageKey, size))
+		.catch(storageFault("The server can't read this photo right now. Try again later."));
+
+/** Removes files that no document names: those of a withdrawn photo, or of an upload that a crash cut short. */
+export async function sweepPhoto(scope, { loadId, storageKey }) {
+	const inUse = await scope.documents.count({ where: { loadId, storageKey, withdrawnAt: null } });
+	if (!inUse) await removeFiles(storageKey);
+}

@@ -1,0 +1,165 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { test } from "node:test";
+import { MAX } from "@docktally/rules/limits";
+import sharp from "sharp";
+import { minutesAgo, newCarrier } from "../support/carrier.js";
+import { eventually } from "../support/eventually.js";
+import { listen } from "../support/listen.js";
+import { addPhoto, paperSheet, photoForm } from "../support/photos.js";
+import { testServer } from "../support/testServer.js";
+
+const server = await testServer({ PHOTO_MB_PER_COMPANY: "2", LOG_LEVEL: "silent" });
+const [carrier, stranger] = await Promise.all([newCarrier(server.url), newCarrier(server.url)]);
+const { dispatcher, driver } = carrier;
+const JPEG = await paperSheet().jpeg().toBuffer();
+
+const newStop = async (company = carrier) => (await company.assign()).stops[0];
+const documentsAt = async stop => (await dispatcher.get(`/loads/${stop.loadId}`)).documents;
+const statusesOf = answers => answers.map(answer => answer.status).sort();
+const fileCount = () => server.photoStore.files.size;
+
+const upload = (stop, { as = driver, photo = JPEG, ...fields } = {}) =>
+	as.send(
+		"POST",
+		"/documents",
+		photoForm({ stopId: stop.id, type: "BOL", takenAt: minutesAgo(5), ...fields }, photo),
+	);
+
+/** A small JPEG whose frame header claims this size. */
+function claiming(jpeg, marker, side) {
+	const bytes = Buffer.from(jpeg);
+	const frame = bytes.indexOf(Buffer.from([0xff, marker]));
+	for (const offset of [5, 7]) bytes.writeUInt16BE(side, frame + offset);
+	return bytes;
+}
+
+test("a photo is listed on its load, a completed one too, and served only to those who may see it", async t => {
+	const load = await carrier.completeLoad();
+	const { changed } = await listen(t, dispatcher);
+	const { status, body: document } = await upload(load.stops[0]);
+	const after = await dispatcher.get(`/loads/${load.id}`);
+	assert.deepEqual([status, document.takenAt, after.documents], [201, minutesAgo(5), [document]]);
+	assert.ok(after.updatedAt > load.updatedAt);
+	await eventually(() => changed.includes(load.id));
+
+	const path = `/documents/${document.id}`;
+	const photo = await dispatcher.send("GET", `${path}/photo`);
+	assert.deepEqual([photo.headers.get("content-type"), photo.body], ["image/jpeg", JPEG]);
+	assert.equal((await sharp(await driver.get(`${path}/thumbnail`)).metadata()).height, 400);
+
+	for (const outsider of [await carrier.hire("driver"), stranger.driver]) {
+		const answers = await Promise.all([
+			outsider.send("GET", `${path}/photo`),
+			outsider.send("GET", `${path}/thumbnail`),
+			outsider.send("DELETE", path),
+			upload(load.stops[0], { as: outsider, id: document.id }),
+		]);
+		assert.deepEqual(statusesOf(answers), [404, 404, 404, 404]);
+	}
+	assert.equal((await upload(await newStop(stranger), { as: stranger.driver, id: document.id })).status, 409);
+	assert.deepEqual(await driver.get(`${path}/photo`), JPEG);
+});
+
+test("a camera's own file is stored upright, within 2000 px and without its position", async () => {
+	const stop = await newStop();
+	const position = { IFD3: { GPSLatitudeRef: "N", GPSLatitude: "34/1 59/1 31/1" } };
+	const xmp = '<x:xmpmeta xmlns:x="adobe:ns:meta/"><GPSLatitude>34,59.5N</GPSLatitude></x:xmpmeta>';
+	for (const [image, size] of [
+		[paperSheet(2400, 1800).withMetadata({ orientation: 6 }).withExifMerge(position), [1500, 2000]],
+		[paperSheet().withExif(position), [600, 800]],
+		[paperSheet().withXmp(xmp), [600, 800]],
+	]) {
+		const { id } = await addPhoto(driver, stop, "BOL", { photo: await image.jpeg().toBuffer() });
+		const { width, height } = await sharp(await driver.get(`/documents/${id}/photo`)).metadata();
+		assert.deepEqual([width, height], size);
+	}
+	for (const bytes of server.photoStore.files.values())
+		assert.doesNotMatch(bytes.toString("latin1"), /Exif|GPSLat/);
+});
+
+test("anything but a whole JPEG within the limits is refused with its reason, and leaves nothing", async () => {
+	const stop = await newStop();
+	const before = fileCount();
+	const progressive = await paperSheet().jpeg({ progressive: true }).toBuffer();
+	for (const [fields, status, reason] of [
+		[{ photo: await paperSheet().png().toBuffer() }, 400, /whole JPEG/],
+		[{ photo: JPEG.subarray(0, JPEG.length / 2) }, 400, /whole JPEG/],
+		[{ photo: Buffer.from([0xff, 0xd8, 0xff, 1, 2, 3]) }, 400, /whole JPEG/],
+		[{ photo: Buffer.alloc(0) }, 400, /whole JPEG/],
+		[{ photo: Buffer.concat([JPEG], MAX.photoBytes + 1) }, 413, /over 8 MB/],
+		[{ photo: claiming(JPEG, 0xc0, 60_000) }, 413, /over 50 megapixels/],
+		[{ photo: claiming(progressive, 0xc2, 5000) }, 413, /over 12.5 megapixels/],
+		[{ type: "Invoice" }, 400, /BOL, POD/],
+		[{ takenAt: "yesterday" }, 400, /Enter a time/],
+		[{ id: "../../etc" }, 400, /UUID/],
+	]) {
+		const answer = await upload(stop, fields);
+		assert.equal(answer.status, status, reason);
+		assert.match(JSON.stringify(answer.body), reason);
+	}
+	assert.deepEqual([await documentsAt(stop), fileCount()], [[], before]);
+});
+
+test("racing uploads of one id leave one document with one photo", async () => {
+	const stop = await newStop();
+	const [id, before] = [randomUUID(), fileCount()];
+	const answers = await Promise.all(Array.from({ length: 6 }, () => upload(stop, { id })));
+	const [document, ...others] = await documentsAt(stop);
+	for (const { status, body } of answers) assert.deepEqual([status, body], [201, document]);
+	assert.deepEqual([others, fileCount() - before], [[], 2]);
+	assert.deepEqual(await driver.get(`/documents/${id}/photo`), JPEG);
+});
+
+test("a load takes 20 documents however they race, and a withdrawn one makes room and never returns", async () => {
+	const stop = await newStop();
+	const before = fileCount();
+	const answers = await Promise.all(Array.from({ length: 22 }, () => upload(stop)));
+	assert.deepEqual(statusesOf(answers), [...Array(20).fill(201), 409, 409]);
+
+	const [first, second] = await documentsAt(stop);
+	await driver.delete(`/documents/${first.id}`);
+	await driver.delete(`/documents/${first.id}`);
+	await dispatcher.delete(`/documents/${second.id}`);
+	assert.equal((await upload(stop, { id: first.id })).status, 201);
+	assert.equal((await driver.send("GET", `/documents/${first.id}/photo`)).status, 404);
+	await addPhoto(driver, stop);
+	assert.equal((await documentsAt(stop)).length, 19);
+	await eventually(() => fileCount() - before === 19 * 2);
+});
+
+test("a full disk gives a 503, holds up no step, and takes the same photo once there is room", async () => {
+	const [stop, id] = [await newStop(), randomUUID()];
+	server.photoStore.full = true;
+	const refused = await upload(stop, { id });
+	const load = await carrier.step(stop, "arrive", minutesAgo(9));
+	server.photoStore.full = false;
+	assert.deepEqual([refused.status, load.status, load.documents], [503, "active", []]);
+	assert.match(refused.body.message, /disk may be full/);
+	assert.equal((await upload(stop, { id })).status, 201);
+	assert.deepEqual(await driver.get(`/documents/${id}/photo`), JPEG);
+});
+
+test("the files of an upload that died before its row was saved are swept, and no others", async () => {
+	const stop = await newStop();
+	const before = fileCount();
+	await server.sql(`ALTER TABLE documents ADD CONSTRAINT dies CHECK (stop_id <> '${stop.id}')`);
+	await upload(stop);
+	assert.equal(fileCount(), before + 2);
+	await server.hurryJobs();
+	const sweeps = "SELECT FROM graphile_worker.jobs WHERE task_identifier = 'sweepPhoto'";
+	await eventually(async () => (await server.sql(sweeps)).length === 0);
+	assert.equal(fileCount(), before);
+});
+
+test("a company can't store more than its allowance, which costs no other company anything", async () => {
+	const heavy = { as: stranger.driver, photo: Buffer.concat([JPEG], 900_000) };
+	const stops = await Promise.all(Array.from({ length: 4 }, () => newStop(stranger)));
+	const answers = await Promise.all(stops.map(stop => upload(stop, heavy)));
+	assert.deepEqual(statusesOf(answers), [201, 201, 413, 413]);
+	assert.match(answers.find(({ status }) => status === 413).body.message, /used its 2 MB/);
+	assert.equal((await upload(await newStop())).status, 201);
+
+	await stranger.driver.delete(`/documents/${answers.find(({ status }) => status === 201).body.id}`);
+	assert.equal((await upload(stops[0], heavy)).status, 201);
+});

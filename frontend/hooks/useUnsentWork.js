@@ -1,0 +1,10 @@
+import { useStore } from "zustand";
+import { outboxStore, waitingEntries } from "../stores/outboxStore";
+import { useUser } from "../stores/sessionStore";
+import { useUploads } from "./useUploads";
+
+/** How many `steps` and `photos` of the signed-in user are only on this device. */
+export function useUnsentWork() {
+	const { entries } = useStore(outboxStore);
+	return { steps: waitingEntries(entries, useUser()).length, photos: useUploads().length };
+}
