@@ -1,0 +1,31 @@
+import { MINUTE, SECOND } from "../units.js";
+import { metersBetween, TOP_SPEED_MPS } from "./fixes.js";
+
+// A crossing is `{at, fix, estimated}`: when it is dated, the fix that backs it, and whether it went unseen.
+
+// Even a phone in the background reports more often than this, so it was off or the app was stopped.
+const SILENCE_MS = 30 * MINUTE;
+// Nearer than this, the truck can only just have left.
+const FAR_M = 5000;
+// With no fence event, it takes a fix outside this recently to say that the entry was seen.
+const JUST_OUTSIDE_MS = 5 * MINUTE;
+
+/** Dates an entry at its first fix, or at the system's Enter if no fix could be had then. */
+export function entryAt(fix, { cue, outsideAt }) {
+	const wasCued = cue?.inside && fix.at - cue.at < SILENCE_MS;
+	const at = wasCued ? cue.at : fix.at;
+	const wasSeen = at - outsideAt <= (wasCued ? SILENCE_MS : JUST_OUTSIDE_MS);
+	return { at, fix, estimated: !wasSeen };
+}
+
+/** Dates an exit at its first fix. For a truck long gone, at the system's Exit or the last sign of it. */
+export function exitAt(fix, { cue, lastInside }, { fence, lastStepAt }) {
+	const beyondM = metersBetween(fix, fence) - fence.radiusM;
+	if (beyondM + fence.radiusM <= FAR_M) return { at: fix.at, fix, estimated: false };
+	// Every launch replays an Exit, so one counts only if the truck could have come from the fence since.
+	if (cue && !cue.inside && beyondM <= (TOP_SPEED_MPS * (fix.at - cue.at)) / SECOND)
+		return { at: cue.at, fix, estimated: false };
+	const lastSignAt = Math.max(lastInside?.at ?? 0, lastStepAt ?? 0);
+	if (fix.at - lastSignAt < SILENCE_MS) return { at: fix.at, fix, estimated: false };
+	return { at: lastSignAt, fix: lastInside ?? fix, estimated: true };
+}

@@ -1,0 +1,37 @@
+// A fix is `{at, lat, lon, accuracyM, speedMps, mocked}`, with `at` in epoch ms.
+
+const EARTH_RADIUS_M = 6_371_000;
+// Anything rougher comes from cell towers, which can be kilometres further out than they say.
+const ROUGHEST_M = 150;
+// What a receiver under open sky manages, for a fix that does not say.
+const USUAL_ERROR_M = 20;
+
+/** 100 mph, which no truck keeps up. */
+export const TOP_SPEED_MPS = 45;
+
+const radians = degrees => (degrees * Math.PI) / 180;
+const haversine = degrees => Math.sin(radians(degrees) / 2) ** 2;
+
+export function metersBetween(one, other) {
+	const narrowing = Math.cos(radians(one.lat)) * Math.cos(radians(other.lat));
+	const chord = haversine(one.lat - other.lat) + narrowing * haversine(one.lon - other.lon);
+	return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(chord)));
+}
+
+export const errorOf = ({ accuracyM }) => (accuracyM > 0 ? accuracyM : USUAL_ERROR_M);
+
+/** Whether a fix names a place at all. A receiver with no lock reports 0, 0. */
+export const isPosition = ({ at, lat, lon }) =>
+	[at, lat, lon].every(Number.isFinite) &&
+	Math.abs(lat) <= 90 &&
+	Math.abs(lon) <= 180 &&
+	Math.hypot(lat, lon) > 0.01;
+
+export const isUsable = fix => isPosition(fix) && errorOf(fix) <= ROUGHEST_M;
+
+/** All that the server ever learns of a fix. */
+export const evidenceOf = (fix, pin) => ({
+	distanceM: Math.round(metersBetween(fix, pin)),
+	accuracyM: fix.accuracyM > 0 ? Math.round(Math.min(fix.accuracyM, EARTH_RADIUS_M)) : null,
+	mocked: Boolean(fix.mocked),
+});

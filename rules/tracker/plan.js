@@ -1,0 +1,32 @@
+import { MINUTE } from "../units.js";
+import { metersBetween } from "./fixes.js";
+import { fenceIn, present } from "./track.js";
+
+// A crossing settles in three minutes. One that has not by now is not helped by more fixes.
+const SETTLING_MS = 5 * MINUTE;
+// A quarter of an hour's drive, which is the gap between fixes when further off.
+const NEAR_M = 25_000;
+// All that iOS allows.
+const MOST_FENCES = 20;
+
+const unsettledSince = ({ entry, stayed, exit, cue }) => [
+	exit ? stayed && exit.firstFix.at : !stayed && entry?.fix.at,
+	cue && cue.inside !== Boolean(entry) && cue.at,
+];
+
+const dueAt = ({ arrivedAt, appointmentAt }) => (arrivedAt ? 0 : (appointmentAt ?? 1));
+
+/** What to ask of the phone: its `fences`, and a `pace` of fixes that is "settling", "near" or "far". */
+export function trackingPlan(track, watches, now) {
+	const { trail, visits } = present(track, watches);
+	const fences = watches
+		.filter(watch => fenceIn(track, watch))
+		.sort((one, other) => dueAt(one) - dueAt(other))
+		.slice(0, MOST_FENCES)
+		.map(watch => ({ stopId: watch.stop.id, ...fenceIn(track, watch) }));
+	const doubts = [trail.doubted[0]?.at, ...Object.values(visits).flatMap(unsettledSince)];
+	if (doubts.some(at => at && now - at < SETTLING_MS)) return { fences, pace: "settling" };
+	const isFar = ({ fence, arrivedAt }) =>
+		!arrivedAt && trail.last && metersBetween(trail.last, fence) > NEAR_M;
+	return { fences, pace: watches.every(isFar) ? "far" : "near" };
+}
