@@ -10,6 +10,10 @@ CREATE TABLE facilities (
 	approximate boolean NOT NULL DEFAULT false,
 	-- Each earlier {lat, lon, radiusM, approximate}, oldest first. A fence's version is its index here.
 	past_fences jsonb NOT NULL DEFAULT '[]',
+	-- The words of the name and address, as typed and as abbreviated.
+	search_text text NOT NULL DEFAULT '',
 	UNIQUE (company_id, id)
 );
 CREATE INDEX ON facilities (company_id, name, id);
+CREATE INDEX ON facilities (company_id, name, id) WHERE approximate;
+CREATE INDEX ON facilities USING gin (search_text gin_trgm_ops);

@@ -10,4 +10,5 @@ export const Facility = defineRecord("facilities", {
 	timeZone: DataTypes.TEXT,
 	approximate: DataTypes.BOOLEAN,
 	pastFences: DataTypes.JSONB,
+	searchText: DataTypes.TEXT,
 });
