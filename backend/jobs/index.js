@@ -31,7 +31,7 @@ export async function startJobs(pool) {
 		concurrency: 4,
 		noHandleSignals: true,
 		logger: queueLogger,
-		parsedCronItems: [],
+		crontab: "17 * * * * clearExpiredRows",
 		taskList: Object.fromEntries(Object.entries(TASKS).map(([name, task]) => [name, inCompanyScope(task)])),
 	});
 	const sweep = () =>

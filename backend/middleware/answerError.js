@@ -1,6 +1,6 @@
-import { ConnectionError, DatabaseError } from "sequelize";
+import { ConnectionError, DatabaseError, ForeignKeyConstraintError } from "sequelize";
 import { logger } from "../config/logger.js";
-import { badInput, Refusal, tooLarge, unavailable } from "../errors.js";
+import { badInput, conflict, Refusal, tooLarge, unavailable } from "../errors.js";
 
 // PostgreSQL's classes for a lost connection, a deadlock, exhausted resources and a shutdown.
 const PASSING_FAULT = /^(08|40|53|57|58)/;
@@ -16,6 +16,9 @@ function toRefusal(error) {
 	if (error.status === 413) return tooLarge("That request is too large.");
 	if (error.type === "entity.parse.failed") return badInput("The request's body is not valid JSON.");
 	if (error.status >= 400 && error.status < 500) return badInput("That request could not be read.");
+	if (error instanceof ForeignKeyConstraintError) {
+		return conflict("Something that this refers to has just changed. Try again.");
+	}
 	if (isDatabaseAway(error)) return unavailable("The database is not answering. Try again in a moment.");
 	return new Refusal(500, "Something went wrong on our side. Try again in a moment.");
 }

@@ -14,4 +14,5 @@ Stop.belongsTo(Load, { as: "load" });
 Stop.belongsTo(Facility, { as: "facility" });
 Notice.belongsTo(Load, { as: "load" });
 Claim.belongsTo(Load, { as: "load" });
+Claim.belongsTo(Customer, { as: "customer" });
 ClaimEntry.belongsTo(User, { as: "user" });

@@ -6,7 +6,10 @@ BEGIN
 		l.driver_id AS "driverId",
 		(SELECT row_to_json(driver) FROM (SELECT id, name, tracking FROM users WHERE id = l.driver_id) driver) AS driver,
 		l.customer_id AS "customerId",
-		(SELECT row_to_json(customer) FROM (SELECT id, name FROM customers WHERE id = l.customer_id) customer) AS customer,
+		(SELECT row_to_json(customer) FROM (SELECT
+			id, name, notices_on AS "noticesOn", notice_lead_minutes AS "noticeLeadMinutes",
+			claim_window_hours AS "claimWindowHours"
+		FROM customers WHERE id = l.customer_id) customer) AS customer,
 		l.customer_reference AS "customerReference", l.contact_name AS "contactName", l.contact_email AS "contactEmail",
 		iso(l.created_at) AS "createdAt", iso(l.updated_at) AS "updatedAt", iso(l.delivered_at) AS "deliveredAt",
 		iso(l.completed_at) AS "completedAt", iso(l.cancelled_at) AS "cancelledAt",
@@ -46,6 +49,7 @@ BEGIN
 		FROM notices WHERE load_id = l.id ORDER BY coalesce(sent_at, created_at)) notice) AS notices,
 		(SELECT row_to_json(claim) FROM (
 			SELECT id, number, status FROM claims WHERE load_id = l.id AND status <> 'void'
-		) claim) AS claim
+		) claim) AS claim,
+		iso(l.paperwork_asked_at) AS "paperworkAskedAt"
 	) shape);
 END $$;

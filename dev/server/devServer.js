@@ -11,6 +11,7 @@ import { pretendPushSender, pushRoutes } from "./pushes.js";
 // Open to the local network, so that a phone can reach it.
 const DEFAULTS = {
 	HOST: "0.0.0.0",
+	MAIL_FROM: "Docktally <docktally@example.com>",
 	LOG_LEVEL: "warn",
 	PHOTO_DIR: join(import.meta.dirname, "../.data/photos"),
 };

@@ -24,7 +24,7 @@ export const test = base.extend({
 		async ({}, use) => {
 			const site = await productionSite();
 			const { url } = await site.start();
-			await use({ url, mailbox: site.mailbox, sql: site.database.sql });
+			await use({ ...site.database, url, mailbox: site.mailbox });
 			await site.close();
 		},
 		{ scope: "worker" },

@@ -7,13 +7,17 @@ const RETRY_MS = 5000;
 
 const listeners = new Set();
 
-/** Calls `listener(ids)` when loads change, and with no ids after a gap in which any may have. */
-export function onLoadsChanged(listener) {
-	listeners.add(listener);
-	return () => void listeners.delete(listener);
+/** Calls `listener(message)` for each socket message of this name, until the returned function is called. */
+export function onSocketMessage(name, listener) {
+	const entry = { name, listener };
+	listeners.add(entry);
+	return () => void listeners.delete(entry);
 }
 
-const tell = ids => listeners.forEach(listener => listener(ids));
+/** Calls `listener(ids)` when loads change, and with no ids after a gap in which any may have. */
+export const onLoadsChanged = listener => onSocketMessage("loads:gathered", listener);
+
+const pass = (name, message) => listeners.forEach(entry => entry.name === name && entry.listener(message));
 
 /** Listens to the server until the returned function is called. */
 export function openSocket(token) {
@@ -26,11 +30,12 @@ export function openSocket(token) {
 	let gathering;
 	let retrying;
 
-	socket.on("connect", () => tell());
+	socket.onAny(pass);
+	socket.on("connect", () => pass("loads:gathered"));
 	socket.on("loads:changed", ({ ids }) => {
 		ids.forEach(id => gathered.add(id));
 		gathering ??= setTimeout(() => {
-			tell([...gathered]);
+			pass("loads:gathered", [...gathered]);
 			gathered.clear();
 			gathering = undefined;
 		}, GATHER_MS);

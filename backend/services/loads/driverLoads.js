@@ -7,17 +7,24 @@ import { findLoads, pageOfLoads } from "./loadReader.js";
 
 // Long enough to add the POD with no signal, and to be reminded of it.
 const KEPT_AFTER_CLOSING_MS = 2 * DAY;
+const KEPT_AFTER_ASKING_MS = 7 * DAY;
 const HISTORY_DAYS = 30;
+
+const within = ms => ({ [Op.gt]: new Date(Date.now() - ms) });
 
 function tellOffice(scope, loads) {
 	const ids = loads.map(load => load.id);
 	if (ids.length) broadcast(scope, officeRoom(scope.actor.companyId), "loads:changed", { ids });
 }
 
-/** What a driver's phone keeps: the open and the just-closed loads, which now count as delivered. */
+/** What a driver's phone keeps: loads that are open, just closed or short of paperwork. They now count as delivered. */
 export async function deliverLoads(scope) {
-	const closedAt = { [Op.or]: [null, { [Op.gt]: new Date(Date.now() - KEPT_AFTER_CLOSING_MS) }] };
-	const loads = await findLoads(scope, { where: { closedAt }, order: [["createdAt", "ASC"]] });
+	const kept = [
+		{ closedAt: null },
+		{ closedAt: within(KEPT_AFTER_CLOSING_MS) },
+		{ paperwork_asked_at: within(KEPT_AFTER_ASKING_MS) },
+	];
+	const loads = await findLoads(scope, { where: { [Op.or]: kept }, order: [["createdAt", "ASC"]] });
 	const fresh = loads.filter(load => isOpen(load) && !load.deliveredAt);
 	if (fresh.length) {
 		const revisions = fresh.map(({ id, revision }) => ({ id, revision }));

@@ -31,7 +31,7 @@ export function recordEvent(scope, stopId, { sentAt, ...input }) {
 			{ ...stop, facility },
 			{ status, completedAt, detentionMinutesTotal, detentionCentsTotal },
 		]);
-		await afterLoadChange(tx, load);
+		await afterLoadChange(tx, load, before);
 		return json;
 	});
 }

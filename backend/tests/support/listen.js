@@ -1,11 +1,17 @@
 import { io } from "socket.io-client";
 
-/** Opens a person's socket for the length of a test. `changed` gathers the ids of the loads that it hears of. */
-export async function listen(t, { url, token }) {
+/** A person's socket, open until the server stops. `changed` gathers the ids of the loads that it hears of. */
+export async function openSocket({ url, token }) {
 	const socket = io(url, { auth: { token }, transports: ["websocket"], reconnection: false });
-	t.after(() => socket.close());
 	const changed = [];
 	socket.on("loads:changed", ({ ids }) => changed.push(...ids));
 	await new Promise((resolve, reject) => socket.once("connect", resolve).once("connect_error", reject));
 	return { socket, changed };
+}
+
+/** The same, for the length of one test. */
+export async function listen(t, person) {
+	const listener = await openSocket(person);
+	t.after(() => listener.socket.close());
+	return listener;
 }

@@ -33,12 +33,7 @@ export async function testServer(variables) {
 		await Promise.all([mailbox.stop(), database.drop()]);
 	});
 
-	/** Makes every waiting job due, as if its delay had passed. */
-	const hurryJobs = () =>
-		database.sql(
-			"SELECT graphile_worker.reschedule_jobs(array_agg(id), run_at => now()) FROM graphile_worker.jobs",
-		);
-
+	const { sql, hurryJobs } = database;
 	const url = `http://127.0.0.1:${port}`;
-	return { url, nobody: apiClient(url), sql: database.sql, mailbox, photoStore, pushes, hurryJobs };
+	return { url, nobody: apiClient(url), sql, hurryJobs, mailbox, photoStore, pushes };
 }

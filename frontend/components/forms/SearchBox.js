@@ -3,9 +3,14 @@ import { Input } from "./Input";
 
 const PAUSE_MS = 200;
 
-/** Calls `onSearch(words)` once typing pauses, with undefined for an empty box. */
-export function SearchBox({ label, onSearch, ...props }) {
-	const [text, setText] = useState("");
+/** Calls `onSearch(words)` once typing pauses, with undefined for an empty box. It follows `words`. */
+export function SearchBox({ label, words = "", onSearch, ...props }) {
+	const [text, setText] = useState(words);
+	const [followed, setFollowed] = useState(words);
+	if (words !== followed) {
+		setFollowed(words);
+		if (words !== text.trim()) setText(words);
+	}
 	const search = useEffectEvent(onSearch);
 	useEffect(() => {
 		const timer = setTimeout(() => search(text.trim() || undefined), PAUSE_MS);
