@@ -2,6 +2,7 @@ import { MINUTE } from "@docktally/rules/units";
 import { Logger, run } from "graphile-worker";
 import { logger } from "../config/logger.js";
 import { scopeOf } from "../models/scope.js";
+import { sweepPhoto } from "../services/documents/photoFiles.js";
 import { mailUnseenLoads, sendPush } from "../services/loads/driverNews.js";
 import { deliverMail } from "../services/mailService.js";
 import { accountTasks } from "./accountTasks.js";
@@ -9,7 +10,15 @@ import { claimTasks } from "./claimTasks.js";
 import { noticeTasks } from "./noticeTasks.js";
 
 // A task is called with its company's scope, its payload and whether this is its last try.
-const TASKS = { deliverMail, sendPush, mailUnseenLoads, ...accountTasks, ...claimTasks, ...noticeTasks };
+const TASKS = {
+	deliverMail,
+	sendPush,
+	mailUnseenLoads,
+	sweepPhoto,
+	...accountTasks,
+	...claimTasks,
+	...noticeTasks,
+};
 
 const inCompanyScope =
 	task =>

@@ -4,6 +4,7 @@ import { useEffect, useMemo } from "react";
 import { useStore } from "zustand";
 import { useColors } from "../context/ThemeContext";
 import { useDriverSync } from "../hooks/useDriverSync";
+import { usePhotoWatch } from "../hooks/usePhotoWatch";
 import { openSocket } from "../services/socket";
 import { sessionStore } from "../stores/sessionStore";
 import { navigationRef } from "./navigationRef";
@@ -39,6 +40,7 @@ export function RoleNavigator() {
 
 	useEffect(() => (token ? openSocket(token) : undefined), [token]);
 	useDriverSync(role === "driver");
+	usePhotoWatch();
 
 	return (
 		<NavigationContainer

@@ -33,16 +33,20 @@ const errorBody = response =>
 		? JSON.parse(new TextDecoder().decode(response.data))
 		: response?.data;
 
+/** The error for a failed request. A 401 also ends the session whose token it carried. */
+export async function refusalOf(status, body, token) {
+	const error = new ApiError(status, body);
+	if (error.status === 401 && token === sessionStore.getState().token) await sessionStore.reset();
+	return error;
+}
+
 async function request({ token = sessionStore.getState().token, headers, ...config }) {
 	const response = await client
 		.request({ ...config, baseURL: device.apiUrl, headers: { ...authHeaders(token), ...headers } })
 		.catch(() => undefined);
 	const isExpected = response?.status === 204 || config.responseType || isJson(response);
 	if (response?.status < 300 && isExpected) return response;
-
-	const error = new ApiError(response?.status, errorBody(response));
-	if (error.status === 401 && token === sessionStore.getState().token) await sessionStore.reset();
-	throw error;
+	throw await refusalOf(response?.status, errorBody(response), token);
 }
 
 const withBody = method => async (url, data, config) =>
