@@ -1,8 +1,6 @@
 import { priceLoad } from "./detention.js";
 import { DAY, latest, MINUTE, toMs } from "./units.js";
 
-export const USUAL_LEAD_MINUTES = 30;
-
 /** How long a notice is worth sending: enough for a phone that was off over a weekend. */
 export const NOTICE_LIFE_MS = 3 * DAY;
 
@@ -21,15 +19,19 @@ export const noticesAt = (load, stop) => load.notices.filter(notice => notice.st
 /** When the customer first heard about this stop, by mail or by phone. */
 export const firstToldAt = (load, stop) => noticesAt(load, stop).find(notice => notice.sentAt)?.sentAt;
 
+function isOwedFinalTimes(load, stop, cents) {
+	const departure = load.events.find(({ stopId, kind }) => stopId === stop.id && kind === "depart");
+	const knownAt = stop.departedAt ? departure?.receivedAt : load.cancelledAt;
+	if (knownAt && toMs(knownAt) < toMs(load.customer.noticesSince)) return false;
+	// Whoever heard that detention had begun also hears that it came to nothing.
+	return cents > 0 || noticesAt(load, stop).some(({ kind, sentAt }) => kind === "started" && sentAt);
+}
+
 // Each mail that the stop's record calls for, with the moment from which it is true.
 function milestones(load, stop, { freeEndsAt, forfeited, cents }) {
 	if (!load.customer?.noticesOn || !stop.arrivedAt || forfeited) return [];
 	const endedAt = stop.departedAt ?? load.cancelledAt;
-	if (endedAt) {
-		// Whoever heard that detention had begun also hears that it came to nothing.
-		const expected = noticesAt(load, stop).some(({ kind, sentAt }) => kind === "started" && sentAt);
-		return cents > 0 || expected ? [{ kind: "departed", at: toMs(endedAt) }] : [];
-	}
+	if (endedAt) return isOwedFinalTimes(load, stop, cents) ? [{ kind: "departed", at: toMs(endedAt) }] : [];
 	const warnAt = latest(stop.arrivedAt, freeEndsAt - load.customer.noticeLeadMinutes * MINUTE);
 	const started = { kind: "started", at: freeEndsAt };
 	return warnAt < freeEndsAt ? [{ kind: "warning", at: warnAt }, started] : [started];

@@ -7,6 +7,8 @@ CREATE TABLE customers (
 	notice_email text,
 	policy jsonb,
 	notices_on boolean NOT NULL DEFAULT false,
+	-- When they were last turned on. Stops that had ended by then get none.
+	notices_since timestamptz NOT NULL DEFAULT now(),
 	notice_lead_minutes integer NOT NULL DEFAULT 30 CHECK (notice_lead_minutes BETWEEN 0 AND 600),
 	claim_window_hours integer CHECK (claim_window_hours > 0),
 	UNIQUE (company_id, id),

@@ -7,6 +7,7 @@ export const Customer = defineRecord("customers", {
 	noticeEmail: DataTypes.TEXT,
 	policy: DataTypes.JSONB,
 	noticesOn: DataTypes.BOOLEAN,
+	noticesSince: DataTypes.DATE,
 	noticeLeadMinutes: DataTypes.INTEGER,
 	claimWindowHours: DataTypes.INTEGER,
 });

@@ -1,6 +1,10 @@
-import { Op } from "sequelize";
+import { HOUR } from "@docktally/rules/units";
+import { literal, Op } from "sequelize";
 import { containing } from "../../models/scope.js";
+import { CLAIMABLE } from "../claims/claimable.js";
+import { announceLoads } from "../loads/loadChanges.js";
 import { requireMail } from "../mailService.js";
+import { reviewMailSoon } from "../notices/mailSchedule.js";
 
 export const INCOMPLETE = { email: null };
 
@@ -26,9 +30,31 @@ export const addCustomersByName = (scope, names) =>
 		{ fields: ["id", "companyId", "name"], returning: true },
 	);
 
+function loadsStillMailed(scope, { id, claimWindowHours }) {
+	const inClaimWindow = { closedAt: { [Op.gt]: new Date(Date.now() - (claimWindowHours ?? 0) * HOUR) } };
+	return scope.loads.findAll({
+		attributes: ["id", "driverId"],
+		where: {
+			customerId: id,
+			[Op.or]: [{ status: "active" }, { [Op.and]: [literal(CLAIMABLE), inClaimWindow] }],
+		},
+		raw: true,
+	});
+}
+
+/** New settings apply at once to the customer's trucks on site. Loads keep their own terms. */
 export async function changeCustomer(scope, id, changes) {
 	const before = await scope.customers.find(id);
-	if (changes.noticesOn && !before.noticesOn) await requireMail(scope);
-	const [customer] = await scope.customers.update(changes, { id });
-	return customer;
+	const turnedOn = changes.noticesOn && !before.noticesOn;
+	if (turnedOn) await requireMail(scope);
+	return scope.transaction(async tx => {
+		const [customer] = await tx.customers.update(
+			{ ...changes, ...(turnedOn && { noticesSince: new Date() }) },
+			{ id },
+		);
+		const loads = await loadsStillMailed(tx, customer);
+		await reviewMailSoon(tx, loads);
+		announceLoads(tx, loads);
+		return customer;
+	});
 }

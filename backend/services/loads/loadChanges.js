@@ -1,4 +1,5 @@
 import { broadcast, officeRoom, userRoom } from "../broadcast.js";
+import { scheduleMail } from "../notices/mailSchedule.js";
 
 /** The ids of these loads, by driver. */
 export function idsByDriver(loads) {
@@ -14,7 +15,11 @@ export function announceLoads(scope, loads) {
 	}
 }
 
-/** What follows any change to a load's plan, billing or record, inside that change's transaction. */
-export async function afterLoadChange(tx, load) {
+/**
+ * What follows any change to a load's plan, billing or record, inside that change's transaction.
+ * Given the load `before`, a change that moves no mail costs no statement.
+ */
+export async function afterLoadChange(tx, load, before) {
+	await scheduleMail(tx, load, before);
 	announceLoads(tx, [load]);
 }

@@ -1,13 +1,11 @@
 import { dotted } from "@docktally/rules/format";
 import { formatLocal } from "@docktally/rules/localTime";
 import { NOTICE_LABELS, noticesAt } from "@docktally/rules/notices";
-import { useState } from "react";
 import { useUser } from "../../stores/sessionStore";
-import { Button } from "../Button";
 import { Icon } from "../Icon";
 import { Divider, Row, Stack } from "../Layout";
 import { Text } from "../Text";
-import { CallSheet } from "./CallSheet";
+import { NoteCallButton } from "./NoteCallButton";
 import { RetryNoticeButton } from "./RetryNoticeButton";
 
 const Line = ({ icon = "mail-outline", tone = "muted", title, detail, children }) => (
@@ -52,7 +50,6 @@ function arrangement({ customer }) {
 }
 
 function NoticeLog({ load, stop }) {
-	const [calling, setCalling] = useState(false);
 	return (
 		<Stack gap={10} role="group" aria-label="Notices">
 			<Divider />
@@ -60,9 +57,8 @@ function NoticeLog({ load, stop }) {
 				<Notice key={notice.id} stop={stop} notice={notice} />
 			))}
 			<Line icon="notifications-outline" detail={arrangement(load)}>
-				<Button label="Note a call" onPress={() => setCalling(true)} />
+				<NoteCallButton load={load} stop={stop} />
 			</Line>
-			{calling && <CallSheet load={load} stop={stop} onClose={() => setCalling(false)} />}
 		</Stack>
 	);
 }

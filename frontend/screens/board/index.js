@@ -1,1 +1,5 @@
-export const boardScreens = {};
+import { BoardScreen } from "./BoardScreen";
+
+export const boardScreens = {
+	Board: { component: BoardScreen, path: "board", icon: "pulse", tab: true },
+};

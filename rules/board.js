@@ -1,0 +1,35 @@
+import { priceLoad } from "./detention.js";
+import { currentStop } from "./loadStatus.js";
+import { firstToldAt, noticePlan, noticesAt } from "./notices.js";
+
+/** The most loads that one request for the board's changed trucks can name. */
+export const MOST_TRUCKS_BY_ID = 100;
+
+const priceOnSite = (load, now) => priceLoad(load, now).stops[load.stops.indexOf(currentStop(load))];
+
+/** Loads on site by when free time ends, with forfeited stops last. Time passing never changes this order. */
+export const mostUrgentFirst = loads =>
+	loads
+		.map(load => ({ load, forfeited: false, ...priceOnSite(load) }))
+		.sort(
+			(a, b) => a.forfeited - b.forfeited || a.freeEndsAt - b.freeEndsAt || (a.load.id < b.load.id ? -1 : 1),
+		)
+		.map(({ load }) => load);
+
+/** The detention that has built up at the open stops of these loads, and at how many of them. */
+export function runningDetention(loads, now) {
+	const amounts = loads.map(load => priceOnSite(load, now).cents).filter(Boolean);
+	return { count: amounts.length, cents: amounts.reduce((sum, cents) => sum + cents, 0) };
+}
+
+/** What the customer knows of a truck on site: `{state, at?}`, as told, failed, sending, due or untold. */
+export function brokerState(load, now) {
+	const stop = currentStop(load);
+	const unsent = noticesAt(load, stop).find(notice => !notice.sentAt);
+	const toldAt = firstToldAt(load, stop);
+	if (toldAt) return { state: "told", at: toldAt };
+	if (unsent) return { state: unsent.status === "failed" ? "failed" : "sending" };
+	const [next] = noticePlan({ ...load, stops: [stop] }, now);
+	if (!next) return { state: "untold" };
+	return next.at > now ? { state: "due", at: next.at } : { state: "sending" };
+}
