@@ -3,6 +3,8 @@ CREATE TABLE loads (
 	company_id uuid NOT NULL REFERENCES companies,
 	reference text NOT NULL CHECK (length(reference) BETWEEN 1 AND 40),
 	driver_id uuid NOT NULL,
+	-- Who entered the load, unless another system did. Replies to notices go to them.
+	dispatcher_id uuid,
 	customer_id uuid,
 	customer_reference text,
 	contact_name text,
@@ -19,6 +21,8 @@ CREATE TABLE loads (
 	revision integer NOT NULL DEFAULT 1,
 	created_at timestamptz NOT NULL DEFAULT clock_timestamp(),
 	updated_at timestamptz NOT NULL DEFAULT clock_timestamp(),
+	-- The transaction that last changed the load. Unlike a time, it shows whether a reader has seen the change.
+	changed_in bigint NOT NULL DEFAULT pg_current_xact_id()::text::bigint,
 	-- When the driver's phone fetched this revision.
 	delivered_at timestamptz,
 	completed_at timestamptz CHECK ((completed_at IS NOT NULL) = (status = 'completed')),
@@ -28,6 +32,7 @@ CREATE TABLE loads (
 	detention_cents_total bigint NOT NULL DEFAULT 0 CHECK (detention_cents_total >= 0),
 	UNIQUE (company_id, id),
 	FOREIGN KEY (company_id, driver_id) REFERENCES users (company_id, id),
+	FOREIGN KEY (company_id, dispatcher_id) REFERENCES users (company_id, id),
 	FOREIGN KEY (company_id, customer_id) REFERENCES customers (company_id, id)
 );
 CREATE INDEX ON loads (company_id, created_at, id);
@@ -35,6 +40,10 @@ CREATE INDEX ON loads (company_id, status, created_at, id);
 CREATE INDEX ON loads (company_id, reference);
 CREATE INDEX ON loads (driver_id, created_at, id);
 CREATE INDEX ON loads (driver_id, closed_at, id);
+CREATE INDEX ON loads (customer_id, created_at, id) WHERE customer_id IS NOT NULL;
+CREATE INDEX ON loads (company_id, changed_in, id);
+CREATE INDEX ON loads USING gin (reference gin_trgm_ops, customer_reference gin_trgm_ops)
+	WITH (gin_pending_list_limit = 256);
 
 CREATE TABLE stops (
 	id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -81,6 +90,7 @@ CREATE TABLE stops (
 	)
 );
 CREATE INDEX ON stops (facility_id, departed_at);
+CREATE INDEX ON stops (company_id, arrived_at) WHERE arrived_at IS NOT NULL;
 
 CREATE TABLE stop_events (
 	id uuid NOT NULL,
@@ -122,6 +132,7 @@ CREATE TRIGGER times_stay BEFORE UPDATE ON stops FOR EACH ROW WHEN (
 CREATE FUNCTION stamp_update() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
 	NEW.updated_at = clock_timestamp();
+	NEW.changed_in = pg_current_xact_id()::text::bigint;
 	RETURN NEW;
 END $$;
 

@@ -19,6 +19,12 @@ export async function findLoads(scope, options) {
 	return rows.map(row => JSON.parse(row.json));
 }
 
+/** The loads that these findAll options pick, without their records, as `{id, changedIn, json}`. */
+export function findLoadRows(scope, options) {
+	const { attributes, raw } = asJson("load_json");
+	return scope.loads.findAll({ ...options, attributes: [...attributes, "changedIn"], raw });
+}
+
 /** A page of loads without their records, latest first, as JSON text. */
 export async function pageOfLoads(scope, paging, options) {
 	const page = await scope.loads.page(paging, {
@@ -40,6 +46,16 @@ async function lockWhere(tx, condition, id) {
 
 /** The load, locked until the transaction ends. Whatever changes a load or its record starts here. */
 export const lockLoad = (tx, id) => lockWhere(tx, "id = $1", id);
+
+/** Several loads by id, locked in one order so that two callers can't deadlock. */
+export async function lockLoads(tx, ids) {
+	const rows = await tx.select(
+		"SELECT id, locked_load_json(loads) AS json FROM loads WHERE id = ANY($1) ORDER BY id",
+		[ids],
+	);
+	if (rows.length < ids.length) throw notFound("load");
+	return new Map(rows.map(({ id, json }) => [id, JSON.parse(json)]));
+}
 
 export const lockLoadOfStop = (tx, stopId) => lockWhere(tx, "id = load_of_stop($1)", stopId);
 

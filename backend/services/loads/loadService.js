@@ -1,12 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { withTotals } from "@docktally/rules/detention";
-import { isEditable, isOnSite, isOpen } from "@docktally/rules/loadStatus";
+import { BILLING_FIELDS, billingRefusal, editRefusal } from "@docktally/rules/loadEdits";
+import { isOnSite, isOpen } from "@docktally/rules/loadStatus";
+import { UniqueConstraintError } from "sequelize";
 import { conflict } from "../../errors.js";
 import { tellDrivers } from "./driverNews.js";
 import { afterLoadChange, announceLoads } from "./loadChanges.js";
-import { findLoad, lockLoad } from "./loadReader.js";
+import { findLoad, findLoads, lockLoad, lockLoads } from "./loadReader.js";
 import { checkReferences } from "./loadReferences.js";
-import { replaceStops, samePlan, stopRows } from "./plannedStops.js";
+import { replaceStops, samePlan, stopRows, withFacilities } from "./plannedStops.js";
 
 /** Creates and assigns all of these loads or none. Returns their ids. */
 export const createLoads = (scope, inputs) =>
@@ -14,19 +16,72 @@ export const createLoads = (scope, inputs) =>
 		const facilities = await checkReferences(tx, inputs);
 		const loads = inputs.map(input => ({
 			...input,
-			id: randomUUID(),
+			id: input.id ?? randomUUID(),
+			dispatcherId: tx.actor.role === "dispatcher" ? tx.actor.id : null,
 			revision: 1,
-			stops: input.stops.map(stop => ({
-				...stop,
-				id: randomUUID(),
-				facility: facilities.get(stop.facilityId),
-			})),
+			stops: withFacilities(input.stops, facilities).map(stop => ({ ...stop, id: randomUUID() })),
 		}));
 		await tx.loads.bulkCreate(loads);
 		await tx.stops.bulkCreate(loads.flatMap(load => stopRows(load.id, load.stops)));
 		await tellDrivers(tx, "assigned", loads);
 		announceLoads(tx, loads);
 		return loads.map(load => load.id);
+	});
+
+/** Creates one load, however often its `id` is sent: the primary key settles a race. Returns the id. */
+export async function createLoadOnce(scope, input) {
+	try {
+		return (await createLoads(scope, [input]))[0];
+	} catch (error) {
+		const [first] = input.id ? await findLoads(scope, { where: { id: input.id } }) : [];
+		// Once the load has been revised, a true retry no longer has to match it.
+		if (first && (first.revision > 1 || samePlan(first, input))) return first.id;
+		if (error instanceof UniqueConstraintError)
+			throw conflict("This load was already saved with other details. Open it to change them.");
+		throw error;
+	}
+}
+
+function revise(before, { revision, billingWas, ...input }, facilities) {
+	const refusal = editRefusal(before, { revision, billingWas });
+	if (refusal) throw conflict(refusal);
+	const after = { ...before, ...input, stops: withFacilities(input.stops, facilities) };
+	return {
+		before,
+		after: samePlan(before, after) ? after : { ...after, revision: before.revision + 1, deliveredAt: null },
+	};
+}
+
+const EDITED = ["reference", "driverId", "policy", "revision", "deliveredAt", ...BILLING_FIELDS];
+const editedRow = load => Object.fromEntries(["id", ...EDITED].map(field => [field, load[field]]));
+
+/** Edits all of these loads, each given with its `id`, or none. A driver hears only of a changed job. */
+export const editLoads = (scope, inputs) =>
+	scope.transaction(async tx => {
+		const loads = await lockLoads(
+			tx,
+			inputs.map(input => input.id),
+		);
+		const facilities = await checkReferences(tx, inputs);
+		const edits = inputs.map(input => revise(loads.get(input.id), input, facilities));
+		const revised = edits.filter(({ before, after }) => after.revision > before.revision);
+		const reassigned = revised.filter(({ before, after }) => after.driverId !== before.driverId);
+		const changed = revised.filter(({ before, after }) => after.driverId === before.driverId);
+		const afters = list => list.map(edit => edit.after);
+		const taken = reassigned.map(edit => edit.before);
+
+		await replaceStops(tx, revised);
+		await tx.loads.bulkCreate(afters(edits).map(editedRow), { updateOnDuplicate: EDITED });
+		await tellDrivers(tx, "changed", afters(changed));
+		await tellDrivers(tx, "assigned", afters(reassigned));
+		await tellDrivers(tx, "removed", taken);
+		announceLoads(tx, [...afters(edits), ...taken]);
+	});
+
+export const editLoad = (scope, id, input) =>
+	scope.transaction(async tx => {
+		await editLoads(tx, [{ ...input, id }]);
+		return findLoad(tx, id);
 	});
 
 async function saveChange(tx, id, values) {
@@ -36,33 +91,10 @@ async function saveChange(tx, id, values) {
 	return load;
 }
 
-export const editLoad = (scope, id, { revision, ...input }) =>
+export const setBilling = (scope, id, { billingWas, ...billing }) =>
 	scope.transaction(async tx => {
-		const before = await lockLoad(tx, id);
-		if (!isEditable(before)) throw conflict(`This load is ${before.status}, so it can no longer be edited.`);
-		if (revision !== undefined && revision !== before.revision) {
-			throw conflict(
-				"Someone else changed this load while you were editing. Open it again to see their change.",
-			);
-		}
-		await checkReferences(tx, [input]);
-		const { stops, ...fields } = input;
-		if (samePlan(before, input)) return saveChange(tx, id, fields);
-
-		await replaceStops(tx, before, stops);
-		const load = await saveChange(tx, id, { ...fields, revision: before.revision + 1, deliveredAt: null });
-		const reassigned = load.driverId !== before.driverId;
-		await tellDrivers(tx, reassigned ? "assigned" : "changed", [load]);
-		if (reassigned) {
-			await tellDrivers(tx, "removed", [before]);
-			announceLoads(tx, [before]);
-		}
-		return load;
-	});
-
-export const setBilling = (scope, id, billing) =>
-	scope.transaction(async tx => {
-		await lockLoad(tx, id);
+		const refusal = billingRefusal(await lockLoad(tx, id), billingWas);
+		if (refusal) throw conflict(refusal);
 		await checkReferences(tx, [{ customerId: billing.customerId, stops: [] }]);
 		return saveChange(tx, id, billing);
 	});

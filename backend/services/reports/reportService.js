@@ -28,11 +28,10 @@ const REPORTS = {
 		FROM ${VISITS} WHERE ${SETTLED} GROUP BY 1 ORDER BY 1 DESC`,
 	customers: named(
 		"customers",
-		`SELECT loads.customer_id AS id, count(*) AS "claimCount",
+		`SELECT customer_id AS id, count(*) AS "claimCount",
 			sum(cents)::bigint AS "billedCents", sum(paid_cents)::bigint AS "paidCents",
 			round(avg(greatest(0, extract(epoch FROM paid_at - sent_at))) FILTER (WHERE paid_at IS NOT NULL) / 86400)::integer AS "daysToPay"
-		FROM claims JOIN loads ON loads.id = load_id
-		WHERE claims.status <> 'void' AND sent_at >= $from AND sent_at < $to GROUP BY 1`,
+		FROM claims WHERE status <> 'void' AND sent_at >= $from AND sent_at < $to GROUP BY 1`,
 		'"billedCents"',
 	),
 };
