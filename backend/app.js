@@ -11,7 +11,7 @@ function keepPrivate(req, res, next) {
 	next();
 }
 
-export function createApp({ TRUST_PROXY = 0 } = {}) {
+export function createApp({ TRUST_PROXY }) {
 	const app = express().disable("x-powered-by").disable("etag").set("trust proxy", TRUST_PROXY);
 	app.use("/app", webApp);
 	app.use(logRequest, keepPrivate);

@@ -7,7 +7,7 @@ import { requestSession } from "../../services/session";
 import { sessionStore } from "../../stores/sessionStore";
 import { AuthFrame } from "./AuthFrame";
 
-export function SignInScreen({ navigation }) {
+export function SignInScreen({ navigation, subtitle = "Welcome back." }) {
 	const form = useApiForm({
 		defaultValues: { email: "", password: "" },
 		save: values => requestSession("/auth/signin", values),
@@ -17,7 +17,7 @@ export function SignInScreen({ navigation }) {
 		<AuthFrame
 			form={form}
 			title="Sign in"
-			subtitle="Welcome back."
+			subtitle={subtitle}
 			footer={<Button label="Create an account" onPress={() => navigation.navigate("SignUp")} />}
 		>
 			<EmailField name="email" label="E-mail" icon="mail-outline" autoComplete="email" />
@@ -31,3 +31,7 @@ export function SignInScreen({ navigation }) {
 		</AuthFrame>
 	);
 }
+
+export const SignInToDeleteScreen = props => (
+	<SignInScreen {...props} subtitle="To delete your account, sign in first." />
+);

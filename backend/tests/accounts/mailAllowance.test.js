@@ -1,0 +1,50 @@
+import assert from "node:assert/strict";
+import { beforeEach, test } from "node:test";
+import { scopeOf } from "../../models/scope.js";
+import { deliverMail, requireMail } from "../../services/mailService.js";
+import { signUp } from "../support/carrier.js";
+import { testServer } from "../support/testServer.js";
+
+const { url, sql, mailbox } = await testServer({ MAILS_PER_DAY: "2" });
+
+beforeEach(() => sql("DELETE FROM allowances"));
+
+async function newCompany() {
+	const { user } = await signUp(url, { name: "Founder", companyName: "New Haul" });
+	const scope = scopeOf({ companyId: user.companyId });
+
+	/** Tries this many mails at once, and says how many the mail server got. */
+	async function send(length, to = "broker@example.com") {
+		const before = mailbox.messages.length;
+		await Promise.allSettled(Array.from({ length }, () => deliverMail(scope, { to, text: "Hello" })));
+		return mailbox.messages.length - before;
+	}
+	return { user, scope, send };
+}
+
+test("a company's mail stops at its allowance, and mail to its own team is counted apart", async () => {
+	const { user, scope, send } = await newCompany();
+	assert.equal(await send(5, user.email), 2);
+	await requireMail(scope);
+	assert.equal(await send(5), 2);
+	await assert.rejects(requireMail(scope), { status: 429, message: /operator can raise it/ });
+});
+
+test("mail that the mail server turned away costs nothing", async () => {
+	const { send } = await newCompany();
+	mailbox.down = true;
+	assert.equal(await send(2), 0);
+	mailbox.down = false;
+	assert.equal(await send(2), 2);
+});
+
+test("new companies share one allowance, and a settled fleet has its own, which grows with it", async () => {
+	const companies = await Promise.all(Array.from({ length: 5 }, newCompany));
+	const sent = [];
+	for (const { send } of companies) sent.push(await send(2));
+	assert.deepEqual(sent, [2, 2, 2, 2, 0]);
+
+	const { user, send } = companies.at(-1);
+	await sql("UPDATE users SET created_at = now() - interval '8 days' WHERE id = $1", [user.id]);
+	assert.equal(await send(25), 22);
+});
