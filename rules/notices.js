@@ -5,7 +5,7 @@ import { DAY, latest, MINUTE, toMs } from "./units.js";
 export const NOTICE_LIFE_MS = 3 * DAY;
 
 /** The mails about one stop, in the only order in which they go. */
-export const MAILED_KINDS = ["warning", "started", "departed"];
+const MAILED_KINDS = ["warning", "started", "departed"];
 
 export const NOTICE_LABELS = {
 	warning: "Free time ending",

@@ -83,7 +83,7 @@ export async function sendNotice(scope, { id }, { lastTry }) {
 	try {
 		await mailNotice(scope, load, notice, recipient);
 	} catch (error) {
-		if (lastTry) await showFailure(scope, load, id, error);
+		if (lastTry) return showFailure(scope, load, id, error);
 		throw error;
 	}
 	// A later notice may have taken this one's place while it was on its way.
