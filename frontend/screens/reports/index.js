@@ -1,1 +1,5 @@
-export const reportScreens = {};
+import { ReportsScreen } from "./ReportsScreen";
+
+export const reportScreens = {
+	Reports: { component: ReportsScreen, path: "reports", icon: "bar-chart" },
+};

@@ -1,0 +1,46 @@
+import { useNavigation } from "@react-navigation/native";
+import { Card } from "../../../components/Card";
+import { ItemRow } from "../../../components/ItemRow";
+import { Pill } from "../../../components/Pill";
+import { useApi } from "../../../hooks/useApi";
+
+const useHasAny = (path, params) => useApi(path, { ...params, limit: 1 }).data?.items.length > 0;
+
+function Step({ done, screen, ...row }) {
+	const navigation = useNavigation();
+	return (
+		<ItemRow {...row} tone={done ? "green" : "blue"} onPress={() => navigation.navigate(screen)}>
+			{done ? <Pill tone="green" icon="checkmark" label="Done" /> : undefined}
+		</ItemRow>
+	);
+}
+
+/** Leads a new company to its first load. */
+export function FirstSteps() {
+	const hasDriver = useHasAny("/users", { role: "driver" });
+	const hasFacility = useHasAny("/facilities");
+	return (
+		<Card title="Get started">
+			<Step
+				done={hasDriver}
+				screen="Team"
+				icon="person-add-outline"
+				title="1. Invite a driver"
+				detail="They sign up on their phone with your code."
+			/>
+			<Step
+				done={hasFacility}
+				screen="Facilities"
+				icon="business-outline"
+				title="2. Add a facility"
+				detail="Its pin tells the phone where the dock is."
+			/>
+			<Step
+				screen="NewLoad"
+				icon="cube-outline"
+				title="3. Assign the first load"
+				detail="Choose the driver, the stops and the terms."
+			/>
+		</Card>
+	);
+}
