@@ -12,6 +12,8 @@ module.exports = {
 	android: {
 		package: "com.docktally.app",
 		adaptiveIcon: { foregroundImage: "./assets/mark.png", backgroundColor: "#1A6BFF" },
+		// Only for an operator whose push relay sends through FCM.
+		googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
 		// A restored backup would bring an old session and an old queue to another phone.
 		allowBackup: false,
 		// Task jobs outlive a reboot, and crash the app without this.
@@ -20,6 +22,7 @@ module.exports = {
 	},
 	web: { favicon: "./assets/logo.png" },
 	experiments: { baseUrl: "/app" },
+	extra: { hasGoogleMapsKey: Boolean(process.env.ANDROID_GOOGLE_MAPS_KEY) },
 	plugins: [
 		[
 			"expo-location",
@@ -41,7 +44,7 @@ module.exports = {
 				microphonePermission: false,
 			},
 		],
-		["expo-notifications", { icon: "./assets/mark.png", color: "#1A6BFF" }],
+		["expo-notifications", { icon: "./assets/mark.png", color: "#1A6BFF", defaultChannel: "loads" }],
 		[
 			"expo-splash-screen",
 			{

@@ -5,7 +5,7 @@ import { runtime } from "../../config/runtime.js";
 import { conflict, Refusal, tooLarge } from "../../errors.js";
 import { afterLoadChange } from "../loads/loadChanges.js";
 import { findLoad, lockLoad, lockLoadOfStop } from "../loads/loadReader.js";
-import { prepareFiles, readPhoto, removeFiles, writeFiles } from "./photoFiles.js";
+import { prepareFiles, queueSweep, readPhoto, removeFiles, writeFiles } from "./photoFiles.js";
 
 function documentJson(row) {
 	const { companyId, bytes, withdrawnAt, ...document } = row.get();
@@ -59,7 +59,7 @@ export async function addDocument(scope, { id = randomUUID(), ...fields }, uploa
 		if (row.storageKey !== storageKey) await removeFiles(storageKey);
 		return documentJson(row);
 	} catch (error) {
-		// After any other failure the commit may have gone through, so the files must stay.
+		// After any other failure the commit may have gone through, so the files are left to the sweep.
 		if (error instanceof Refusal) await removeFiles(storageKey);
 		throw error;
 	}
@@ -73,8 +73,9 @@ export async function findPhoto(scope, id, size) {
 /** The row stays, so that a late repeat of the upload doesn't bring the photo back. */
 export const withdrawDocument = (scope, id) =>
 	scope.transaction(async tx => {
-		const { loadId } = await tx.documents.find(id);
+		const { loadId, storageKey } = await tx.documents.find(id);
 		await lockLoad(tx, loadId);
 		await tx.documents.update({ withdrawnAt: new Date() }, { id, withdrawnAt: null });
+		await queueSweep(tx, { loadId, storageKey });
 		await noteChange(tx, loadId);
 	});

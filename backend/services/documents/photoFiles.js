@@ -1,11 +1,16 @@
 import { randomUUID } from "node:crypto";
+import { HOUR } from "@docktally/rules/units";
 import { logger } from "../../config/logger.js";
 import { runtime } from "../../config/runtime.js";
 import { badField, tooLarge, unavailable } from "../../errors.js";
+import { enqueue } from "../../jobs/enqueue.js";
 import { offThread } from "../../workers/pools.js";
 
 const DISK_BLOCK_BYTES = 4096;
 const SIZES = ["photo", "thumbnail"];
+
+// Far longer than any upload takes to save its row.
+const ABANDONED_AFTER_MS = HOUR;
 
 const keyOf = (storageKey, size) =>
 	size === "photo" ? storageKey : storageKey.replace(".jpg", `.${size}.jpg`);
@@ -27,9 +32,13 @@ export async function prepareFiles(upload) {
 export const removeFiles = storageKey =>
 	Promise.all(SIZES.map(size => runtime.photoStore.remove(keyOf(storageKey, size))));
 
+export const queueSweep = (scope, { loadId, storageKey }, runAt) =>
+	enqueue(scope, [{ task: "sweepPhoto", payload: { loadId, storageKey }, runAt }]);
+
 /** Stores the files under a key of their own, so that no other upload can overwrite or remove them. */
 export async function writeFiles(scope, loadId, files) {
 	const storageKey = `${scope.actor.companyId}/${randomUUID()}.jpg`;
+	await queueSweep(scope, { loadId, storageKey }, Date.now() + ABANDONED_AFTER_MS);
 	try {
 		for (const size of SIZES) await runtime.photoStore.write(keyOf(storageKey, size), files[size]);
 	} catch (error) {

@@ -19,12 +19,8 @@ const documentsAt = async stop => (await dispatcher.get(`/loads/${stop.loadId}`)
 const statusesOf = answers => answers.map(answer => answer.status).sort();
 const fileCount = () => server.photoStore.files.size;
 
-const upload = (stop, { as = driver, photo = JPEG, ...fields } = {}) =>
-	as.send(
-		"POST",
-		"/documents",
-		photoForm({ stopId: stop.id, type: "BOL", takenAt: minutesAgo(5), ...fields }, photo),
-	);
+const upload = async (stop, { as = driver, ...fields } = {}) =>
+	as.send("POST", "/documents", await photoForm(stop, { photo: JPEG, takenAt: minutesAgo(5), ...fields }));
 
 /** A small JPEG whose frame header claims this size. */
 function claiming(jpeg, marker, side) {

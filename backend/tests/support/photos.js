@@ -1,5 +1,5 @@
-import sharp from "sharp";
 import { requiredDocumentType } from "@docktally/rules/paperwork";
+import sharp from "sharp";
 
 const RULES = Array.from({ length: 12 }, (_, line) => `M8 ${30 + line * 5}h${59 - ((line * 17) % 30)}`).join(
 	"",
@@ -15,17 +15,15 @@ export const paperSheet = (width = 600, height = 800) =>
 		),
 	);
 
-/** The multipart body of POST /documents. */
-export function photoForm(fields, bytes) {
+/** The body of POST /documents, by default for the document that the stop needs. `photo` is the file's bytes. */
+export async function photoForm(stop, { photo, type = requiredDocumentType(stop), ...fields } = {}) {
+	const takenAt = stop.departedAt ?? new Date().toISOString();
 	const form = new FormData();
-	for (const [name, value] of Object.entries(fields)) form.append(name, value);
+	for (const entry of Object.entries({ stopId: stop.id, type, takenAt, ...fields })) form.append(...entry);
+	const bytes = photo ?? (await paperSheet().jpeg().toBuffer());
 	form.append("photo", new Blob([bytes], { type: "image/jpeg" }), "photo.jpg");
 	return form;
 }
 
-/** Uploads a document, by default the one that the stop needs. `photo` is a JPEG's bytes. */
-export async function addPhoto(driver, stop, type = requiredDocumentType(stop), { photo, ...fields } = {}) {
-	const takenAt = stop.departedAt ?? new Date().toISOString();
-	const bytes = photo ?? (await paperSheet().jpeg().toBuffer());
-	return driver.post("/documents", photoForm({ stopId: stop.id, type, takenAt, ...fields }, bytes));
-}
+export const addPhoto = async (driver, stop, type, fields) =>
+	driver.post("/documents", await photoForm(stop, { type, ...fields }));

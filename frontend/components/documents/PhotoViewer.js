@@ -13,7 +13,7 @@ import { Text } from "../Text";
 import { DocumentImage } from "./DocumentImage";
 
 const MOST_ZOOM = 5;
-const NOT_FETCHED = { message: "The photo could not be fetched. Check your connection and try again." };
+const NOT_FETCHED = { message: "There is no signal, or this photo has been withdrawn." };
 
 function ZoomingPhoto({ document, ...zoomable }) {
 	const { well, line, muted } = useColors();

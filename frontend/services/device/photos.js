@@ -30,6 +30,6 @@ export const photos = {
 		}),
 
 	async discard(id) {
-		if (fileOf(id).exists) await fileOf(id).delete();
+		if (fileOf(id).exists) fileOf(id).delete();
 	},
 };

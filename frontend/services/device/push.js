@@ -75,7 +75,7 @@ export const push = {
 		open(Notifications.getLastNotificationResponse());
 	},
 
-	show: message => raise(message, Platform.OS === "android" ? { channelId: CHANNEL_ID } : null),
+	show: message => raise(message, { channelId: CHANNEL_ID }),
 
 	/** `at` must be in the future: iOS rejects a past date, and Android drops it. */
 	schedule: (message, at) =>
@@ -84,6 +84,10 @@ export const push = {
 			date: at,
 			channelId: CHANNEL_ID,
 		}),
+
+	/** Whether a message was scheduled and has not been shown. */
+	isPending: async key =>
+		(await Notifications.getAllScheduledNotificationsAsync()).some(({ identifier }) => identifier === key),
 
 	/** Takes a message back, whether it is still scheduled or already showing. */
 	async withdraw(key) {

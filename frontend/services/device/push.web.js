@@ -5,7 +5,11 @@ const timers = new Map();
 const raised = new Map();
 let openHandler;
 
+// A timer dies with its page, so this note lets the next page tell that a reminder was missed.
+const pendingNote = key => `docktally.pending.${key}`;
+
 async function show(message) {
+	localStorage.removeItem(pendingNote(message.data.key));
 	if (window.Notification?.permission !== "granted") return;
 	const { title, body, data } = message;
 	const notification = new Notification(title, { body, tag: data.key });
@@ -28,6 +32,7 @@ export const push = {
 	async schedule(message, at) {
 		const delayMs = at - Date.now();
 		clearTimeout(timers.get(message.data.key));
+		localStorage.setItem(pendingNote(message.data.key), at);
 		if (delayMs > LONGEST_TIMER_MS) return;
 		timers.set(
 			message.data.key,
@@ -35,7 +40,10 @@ export const push = {
 		);
 	},
 
+	isPending: async key => pendingNote(key) in localStorage,
+
 	async withdraw(key) {
+		localStorage.removeItem(pendingNote(key));
 		clearTimeout(timers.get(key));
 		raised.get(key)?.close();
 	},

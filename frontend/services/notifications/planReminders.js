@@ -30,11 +30,16 @@ async function withdraw(key, at) {
 }
 
 async function place(reminder, isStanding) {
-	if (reminder.at < Date.now() + SOONEST_SCHEDULED_MS) {
-		if (!isStanding) await notifyOnce(reminder);
-	} else if (!scheduledSinceLaunch.has(reminder.key)) {
-		await device.push.schedule(toMessage(reminder), reminder.at);
-		scheduledSinceLaunch.add(reminder.key);
+	const { key, at } = reminder;
+	if (scheduledSinceLaunch.has(key)) return;
+	if (at >= Date.now() + SOONEST_SCHEDULED_MS) {
+		await device.push.schedule(toMessage(reminder), at);
+		scheduledSinceLaunch.add(key);
+	} else if (!isStanding) {
+		await notifyOnce(reminder);
+	} else if (await device.push.isPending(key)) {
+		await device.push.withdraw(key);
+		await notifyOnce(reminder);
 	}
 }
 

@@ -3,6 +3,7 @@ import { sessionStore } from "../../stores/sessionStore";
 import { device } from "../device";
 import { addDuty } from "../driver/duties";
 import { syncDriver } from "../driver/sync";
+import { sendPhotos } from "../uploads/sendPhotos";
 import { announceNews } from "./announceNews";
 import { fromMessage, notifyOnce } from "./notifyOnce";
 import { openTappedLoads } from "./openTappedLoads";
@@ -34,4 +35,8 @@ export function setUpNotifications() {
 
 	device.push.onReceive(hearPush);
 	openTappedLoads();
+
+	// The spare way in which a closed app hears of a load, and sends what it holds.
+	device.backgroundRefresh.onWake(() => syncDriver().then(sendPhotos));
+	addDuty(oneAtATime(async () => device.backgroundRefresh.setEnabled(await isDriving())));
 }

@@ -1,6 +1,5 @@
 import { MINUTE } from "@docktally/rules/units";
-import { sessionStore } from "../../stores/sessionStore";
-import { ApiError, authHeaders } from "../api";
+import { authHeaders, refusalOf } from "../api";
 import { device } from "../device";
 
 // Enough for a typical photo on one bar of signal.
@@ -19,8 +18,5 @@ export async function uploadPhoto({ id, stopId, type, takenAt }, token, onProgre
 		.then(response => ({ status: response.status, answer: JSON.parse(response.body) }))
 		.catch(() => ({}));
 	if (answer?.id === id) return answer;
-
-	const error = new ApiError(status, answer);
-	if (error.status === 401 && token === sessionStore.getState().token) await sessionStore.reset();
-	throw error;
+	throw await refusalOf(status, answer, token);
 }

@@ -17,6 +17,7 @@ export const quietServices = {
 		onOpen: nothing,
 		show: nothing,
 		schedule: nothing,
+		isPending: nothing,
 		withdraw: nothing,
 		showing: async () => [],
 	},
