@@ -8,7 +8,7 @@ BEGIN
 		l.customer_id AS "customerId",
 		(SELECT row_to_json(customer) FROM (SELECT
 			id, name, notices_on AS "noticesOn", notice_lead_minutes AS "noticeLeadMinutes",
-			claim_window_hours AS "claimWindowHours"
+			claim_window_hours AS "claimWindowHours", iso(notices_since) AS "noticesSince"
 		FROM customers WHERE id = l.customer_id) customer) AS customer,
 		l.customer_reference AS "customerReference", l.contact_name AS "contactName", l.contact_email AS "contactEmail",
 		iso(l.created_at) AS "createdAt", iso(l.updated_at) AS "updatedAt", iso(l.delivered_at) AS "deliveredAt",

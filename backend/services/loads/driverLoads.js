@@ -22,7 +22,7 @@ export async function deliverLoads(scope) {
 	const kept = [
 		{ closedAt: null },
 		{ closedAt: within(KEPT_AFTER_CLOSING_MS) },
-		{ paperwork_asked_at: within(KEPT_AFTER_ASKING_MS) },
+		{ paperworkAskedAt: within(KEPT_AFTER_ASKING_MS) },
 	];
 	const loads = await findLoads(scope, { where: { [Op.or]: kept }, order: [["createdAt", "ASC"]] });
 	const fresh = loads.filter(load => isOpen(load) && !load.deliveredAt);
