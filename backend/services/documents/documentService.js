@@ -1,25 +1,15 @@
 import { randomUUID } from "node:crypto";
 import { documentRefusal } from "@docktally/rules/documentLimit";
 import { UniqueConstraintError } from "sequelize";
-import { runtime } from "../../config/runtime.js";
-import { conflict, Refusal, tooLarge } from "../../errors.js";
+import { conflict, Refusal } from "../../errors.js";
 import { afterLoadChange } from "../loads/loadChanges.js";
 import { findLoad, lockLoad, lockLoadOfStop } from "../loads/loadReader.js";
+import { checkAllowance } from "./photoAllowance.js";
 import { prepareFiles, queueSweep, readPhoto, removeFiles, writeFiles } from "./photoFiles.js";
 
 function documentJson(row) {
 	const { companyId, bytes, withdrawnAt, ...document } = row.get();
 	return { ...document, uploadState: "done" };
-}
-
-async function checkAllowance(scope, moreBytes) {
-	const megabytes = runtime.settings.PHOTO_MB_PER_COMPANY;
-	const usage = await scope.wholeCompany.photoUsage.findOne();
-	if ((usage?.bytes ?? 0) + moreBytes > megabytes * 1024 * 1024) {
-		throw tooLarge(
-			`Your company has used its ${megabytes} MB for photos. Ask whoever runs the server for more.`,
-		);
-	}
 }
 
 async function noteChange(tx, loadId) {

@@ -15,7 +15,8 @@ const ABANDONED_AFTER_MS = HOUR;
 const keyOf = (storageKey, size) =>
 	size === "photo" ? storageKey : storageKey.replace(".jpg", `.${size}.jpg`);
 
-const storageFault = message => err => {
+/** A `catch` handler that logs the photo store's failure and refuses with a 503. */
+export const storageFault = message => err => {
 	logger.error({ err }, "The photo store failed");
 	throw unavailable(message);
 };
