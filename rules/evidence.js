@@ -7,11 +7,18 @@ const NOUNS = { arrive: "arrival", checkIn: "check-in", atDoor: "at-door time", 
 
 const hasFix = event => Number.isFinite(event.distanceM);
 
-/** GPS, Manual or Estimated. */
-export function sourceLabel({ source, estimated }) {
+/** GPS, Manual, Estimated or Corrected. */
+export function sourceLabel({ source, estimated, corrected }) {
+	if (corrected) return "Corrected";
 	if (estimated) return "Estimated";
 	return source === "gps" ? "GPS" : "Manual";
 }
+
+/** Why a step's time is an estimate. */
+export const estimateNote = ({ kind }) =>
+	kind === "depart"
+		? "Estimated from the last sign of being on site"
+		: "Estimated from the first GPS fix on site";
 
 /** "85 m from the pin · ±8 m · 300 m fence", or "" for a step with no fix. */
 export function evidenceLine(event) {

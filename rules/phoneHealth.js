@@ -5,6 +5,7 @@ export const TRACKING_STATES = {
 	foregroundOnly: { works: false, label: "Background location off" },
 	approximate: { works: false, label: "Precise location off" },
 	servicesOff: { works: false, label: "Location turned off" },
+	stalled: { works: false, label: "Tracking did not start" },
 	denied: { works: false, label: "Location not allowed" },
 };
 

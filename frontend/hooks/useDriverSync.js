@@ -1,9 +1,10 @@
 import { useEffect } from "react";
 import { AppState } from "react-native";
 import { device } from "../services/device";
-import { runDuties } from "../services/driver/duties";
 import { syncDriver } from "../services/driver/sync";
+import { wakeDriver } from "../services/driver/wakeDriver";
 import { onLoadsChanged } from "../services/socket";
+import { pollWhileOpen } from "../services/tracking/pollWhileOpen";
 import { connectionStore } from "../stores/connectionStore";
 
 const FIRST_RETRY_MS = 2000;
@@ -24,19 +25,18 @@ function retryAfterFailures() {
 	};
 }
 
-// Duties go first, so that tracking never waits on a poor signal.
-function wake() {
-	runDuties();
-	syncDriver();
-}
-
 /** Syncs on every cue that an open app gets: launch, foreground, the network, the socket and a retry timer. */
 export function useDriverSync(enabled) {
 	useEffect(() => {
 		if (!enabled) return;
-		const foreground = AppState.addEventListener("change", state => state === "active" && wake());
-		const stops = [device.network.onChange(syncDriver), onLoadsChanged(syncDriver), retryAfterFailures()];
-		wake();
+		const foreground = AppState.addEventListener("change", state => state === "active" && wakeDriver());
+		const stops = [
+			device.network.onChange(syncDriver),
+			onLoadsChanged(syncDriver),
+			retryAfterFailures(),
+			pollWhileOpen(),
+		];
+		wakeDriver();
 		return () => {
 			foreground.remove();
 			stops.forEach(stop => stop());

@@ -16,15 +16,17 @@ const unsettledSince = ({ entry, stayed, exit, cue }) => [
 
 const dueAt = ({ arrivedAt, appointmentAt }) => (arrivedAt ? 0 : (appointmentAt ?? 1));
 
-/** What to ask of the phone: its `fences`, and a `pace` of fixes that is "settling", "near" or "far". */
+/** What to ask of the phone: its `fences`, and a `pace` of fixes that is "settling", "near", "far" or null. */
 export function trackingPlan(track, watches, now) {
+	if (!watches.length) return { fences: [], pace: null };
 	const { trail, visits } = present(track, watches);
 	const fences = watches
 		.filter(watch => fenceIn(track, watch))
 		.sort((one, other) => dueAt(one) - dueAt(other))
 		.slice(0, MOST_FENCES)
 		.map(watch => ({ stopId: watch.stop.id, ...fenceIn(track, watch) }));
-	const doubts = [trail.doubted[0]?.at, ...Object.values(visits).flatMap(unsettledSince)];
+	const unplaced = watches.filter(watch => !fenceIn(track, watch)).map(watch => watch.arrivedAt);
+	const doubts = [trail.doubted[0]?.at, ...unplaced, ...Object.values(visits).flatMap(unsettledSince)];
 	if (doubts.some(at => at && now - at < SETTLING_MS)) return { fences, pace: "settling" };
 	const isFar = ({ fence, arrivedAt }) =>
 		!arrivedAt && trail.last && metersBetween(trail.last, fence) > NEAR_M;

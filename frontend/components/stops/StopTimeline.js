@@ -1,4 +1,4 @@
-import { eventDoubts, evidenceLine, sourceLabel } from "@docktally/rules/evidence";
+import { estimateNote, eventDoubts, evidenceLine, sourceLabel } from "@docktally/rules/evidence";
 import { dotted } from "@docktally/rules/format";
 import { formatLocal, zoneName } from "@docktally/rules/localTime";
 import { stopTimeline } from "@docktally/rules/timeline";
@@ -49,7 +49,7 @@ function Step({ label, event, stop, evidence }) {
 				<Note>
 					{dotted(
 						isLaterDay(event.at) && local(event.at, "day"),
-						event.unsent && event.estimated && "Estimated",
+						event.estimated && estimateNote(event),
 						evidence && evidenceLine(event),
 						evidence && event.receivedAt && received(),
 						event.note,

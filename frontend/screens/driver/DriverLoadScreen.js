@@ -1,10 +1,11 @@
 import { laneLabel } from "@docktally/rules/labels";
-import { currentStop, isOnSite } from "@docktally/rules/loadStatus";
+import { currentStop } from "@docktally/rules/loadStatus";
 import { policySentence } from "@docktally/rules/policySentence";
 import { useNavigation } from "@react-navigation/native";
 import { Banner } from "../../components/Banner";
 import { Card } from "../../components/Card";
 import { SyncBanner } from "../../components/driver/SyncBanner";
+import { Paperwork } from "../../components/documents/Paperwork";
 import { LoadedScreen } from "../../components/LoadedScreen";
 import { StatusPill } from "../../components/Pill";
 import { Screen } from "../../components/Screen";
@@ -13,11 +14,14 @@ import { StopHeading } from "../../components/stops/StopHeading";
 import { StopTimer } from "../../components/stops/StopTimers";
 import { SectionLabel, Text } from "../../components/Text";
 import { useDriverLoad } from "../../hooks/useDriverLoad";
+import { useNeedsTap } from "../../hooks/useTracking";
 import { NextAction } from "./StopActions";
+import { StopAdvice } from "./StopAdvice";
 
 function LoadDetail({ load, onRefresh }) {
 	const navigation = useNavigation();
 	const current = currentStop(load);
+	const needsTap = useNeedsTap(current);
 	return (
 		<Screen
 			back
@@ -25,13 +29,14 @@ function LoadDetail({ load, onRefresh }) {
 			title={load.reference}
 			subtitle={laneLabel(load)}
 			badge={<StatusPill status={load.status} />}
-			footer={current && isOnSite(current) && <NextAction load={load} stop={current} />}
+			footer={needsTap && <NextAction load={load} stop={current} />}
 			onRefresh={onRefresh}
 		>
 			<SyncBanner />
 			{load.cancelledAt && (
 				<Banner tone="red" message="Your dispatcher cancelled this load. Tracking has stopped." />
 			)}
+			{current && <StopAdvice stop={current} />}
 			<SectionLabel>Stops</SectionLabel>
 			{load.stops.map(stop => (
 				<Card key={stop.id} onPress={() => navigation.navigate("Stop", { loadId: load.id, stopId: stop.id })}>
@@ -41,6 +46,7 @@ function LoadDetail({ load, onRefresh }) {
 					{stop.arrivedAt && <StopTimer load={load} stop={stop} />}
 				</Card>
 			))}
+			<Paperwork load={load} />
 			<Card title="Detention on this load">
 				<LoadTotal load={load} />
 				<Text variant="small" tone="muted">

@@ -1,12 +1,16 @@
 import { currentStop } from "@docktally/rules/loadStatus";
 import { toMs } from "@docktally/rules/units";
+import { useEffect } from "react";
 import { SyncBanner } from "../../components/driver/SyncBanner";
 import { EmptyState } from "../../components/EmptyState";
 import { Loaded } from "../../components/Loaded";
 import { Screen } from "../../components/Screen";
 import { SectionLabel } from "../../components/Text";
 import { useDriverLoads } from "../../hooks/useDriverLoads";
+import { primerStore } from "../../stores/primerStore";
 import { ActiveLoadCard, UpcomingLoadCard } from "./LoadCards";
+import { PaperworkBanner } from "./PaperworkBanner";
+import { TrackingBanner, TrackingPill } from "./TrackingStatus";
 
 const dueAt = load => toMs(currentStop(load).appointmentAt ?? load.createdAt);
 
@@ -39,11 +43,18 @@ function OpenLoads({ loads }) {
 	);
 }
 
-export function DriverLoadsScreen() {
+export function DriverLoadsScreen({ navigation }) {
 	const query = useDriverLoads();
+	useEffect(() => {
+		primerStore.read().then(({ seen }) => seen || navigation.navigate("Primer"));
+	}, [navigation]);
 	return (
-		<Screen narrow title="Loads" onRefresh={query.refetch}>
+		<Screen narrow title="Loads" badge={<TrackingPill />} onRefresh={query.refetch}>
+			<TrackingBanner />
 			{query.data && <SyncBanner />}
+			{query.data?.map(load => (
+				<PaperworkBanner key={load.id} load={load} />
+			))}
 			<Loaded query={query}>{loads => <OpenLoads loads={loads} />}</Loaded>
 		</Screen>
 	);

@@ -9,7 +9,9 @@ import { StopHeading } from "../../components/stops/StopHeading";
 import { StopTimer } from "../../components/stops/StopTimers";
 import { Tappable } from "../../components/Tappable";
 import { Text } from "../../components/Text";
+import { useNeedsTap } from "../../hooks/useTracking";
 import { NextAction } from "./StopActions";
+import { StopAdvice } from "./StopAdvice";
 
 const Plan = ({ stop, place }) => (
 	<>
@@ -23,6 +25,7 @@ const Plan = ({ stop, place }) => (
 export function ActiveLoadCard({ load }) {
 	const navigation = useNavigation();
 	const stop = currentStop(load);
+	const needsTap = useNeedsTap(stop);
 	return (
 		<Card>
 			<Tappable onPress={() => navigation.navigate("Load", { loadId: load.id })}>
@@ -37,7 +40,8 @@ export function ActiveLoadCard({ load }) {
 					)}
 				</Stack>
 			</Tappable>
-			{isOnSite(stop) && <NextAction load={load} stop={stop} />}
+			<StopAdvice stop={stop} />
+			{needsTap && <NextAction load={load} stop={stop} />}
 		</Card>
 	);
 }
@@ -51,6 +55,7 @@ export function UpcomingLoadCard({ load }) {
 				<StatusPill status={load.status} />
 			</StopHeading>
 			<Plan stop={stop} place={laneLabel(load)} />
+			<StopAdvice stop={stop} />
 		</Card>
 	);
 }

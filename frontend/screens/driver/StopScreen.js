@@ -6,13 +6,17 @@ import { SyncBanner } from "../../components/driver/SyncBanner";
 import { EmptyState } from "../../components/EmptyState";
 import { ItemRow } from "../../components/ItemRow";
 import { LoadedScreen } from "../../components/LoadedScreen";
+import { FacilityCard } from "../../components/map/FacilityCard";
+import { StopNotices } from "../../components/notices/StopNotices";
 import { StatusPill } from "../../components/Pill";
 import { Screen } from "../../components/Screen";
 import { StopTimeline } from "../../components/stops/StopTimeline";
 import { StopTimers } from "../../components/stops/StopTimers";
+import { UsualWait } from "../../components/stops/UsualWait";
 import { LiveWorking } from "../../components/stops/Working";
 import { useDriverLoad } from "../../hooks/useDriverLoad";
 import { StopActions } from "./StopActions";
+import { StopAdvice } from "./StopAdvice";
 
 function StopDetail({ load, stopId, onRefresh }) {
 	const stop = load.stops.find(({ id }) => id === stopId);
@@ -27,6 +31,7 @@ function StopDetail({ load, stopId, onRefresh }) {
 			</Screen>
 		);
 	}
+	const isCurrent = currentStop(load)?.id === stop.id;
 	return (
 		<Screen
 			back
@@ -38,24 +43,31 @@ function StopDetail({ load, stopId, onRefresh }) {
 				load.reference,
 			)}
 			badge={<StatusPill status={load.cancelledAt && !stop.departedAt ? load.status : stop.status} />}
-			footer={currentStop(load)?.id === stop.id && <StopActions load={load} stop={stop} />}
+			footer={isCurrent && <StopActions load={load} stop={stop} />}
 			onRefresh={onRefresh}
 		>
 			<SyncBanner />
+			{isCurrent && <StopAdvice stop={stop} />}
 			<Card>
 				{stop.arrivedAt ? (
 					<StopTimers load={load} stop={stop} />
 				) : (
-					<ItemRow
-						icon="calendar-outline"
-						title={appointmentLabel(stop)}
-						detail="The clock starts when you arrive."
-					/>
+					<>
+						{" "}
+						<ItemRow
+							icon="calendar-outline"
+							title={appointmentLabel(stop)}
+							detail="The clock starts when you arrive."
+						/>
+						<UsualWait facilityId={stop.facilityId} />
+					</>
 				)}
 			</Card>
 			<Card>
 				<StopTimeline load={load} stop={stop} />
+				<StopNotices load={load} stop={stop} />
 			</Card>
+			<FacilityCard facility={stop.facility} />
 			{stop.arrivedAt && (
 				<Card title="How it adds up">
 					<LiveWorking load={load} stop={stop} />

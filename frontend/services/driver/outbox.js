@@ -5,7 +5,7 @@ import pLimit from "p-limit";
 import { loadsStore } from "../../stores/loadsStore";
 import { outboxStore, waitingEntries } from "../../stores/outboxStore";
 import { api } from "../api";
-import { currentLoads, loadOfStop } from "./currentLoads";
+import { loadOfStop, recordedLoads } from "./currentLoads";
 
 // A background task has about ten seconds in all.
 export const SYNC_TIMEOUT_MS = 8000;
@@ -15,7 +15,7 @@ const inTurn = pLimit(1);
 /** Saves a step to the phone's disk. Resolves to its event, or to null if the stop order has no place for it. */
 export const queueStep = ({ at = Date.now(), ...step }) =>
 	inTurn(async () => {
-		const load = loadOfStop(await currentLoads(), step.stopId);
+		const load = loadOfStop(await recordedLoads(), step.stopId);
 		if (!load) return null;
 		const { name, timeZone, fenceVersion } = load.stops.find(stop => stop.id === step.stopId).facility;
 		const datedAt = Math.max(toMs(at), previousStepAt(load, step.stopId));
@@ -29,10 +29,15 @@ export const queueStep = ({ at = Date.now(), ...step }) =>
 export const dropStep = id =>
 	outboxStore.update(({ entries }) => ({ entries: entries.filter(entry => entry.event.id !== id) }));
 
-const markRefused = (id, refusal) =>
+const changeEntry = (id, change) =>
 	outboxStore.update(({ entries }) => ({
-		entries: entries.map(entry => (entry.event.id === id ? { ...entry, refusal } : entry)),
+		entries: entries.map(entry => (entry.event.id === id ? { ...entry, ...change(entry) } : entry)),
 	}));
+
+/** Adds to a step that has not been sent yet. */
+export const amendStep = (id, fields) => changeEntry(id, ({ event }) => ({ event: { ...event, ...fields } }));
+
+const markRefused = (id, refusal) => changeEntry(id, () => ({ refusal }));
 
 async function sendStep({ stopId, ...event }, token) {
 	try {

@@ -28,5 +28,8 @@ async function exchange() {
 	}
 }
 
+/** Holds the next exchange back until `work` is done. */
+export const beforeNextSync = work => inTurn(work);
+
 /** Sends the outbox, fetches the loads and runs the duties. With no signal it keeps everything and resolves. */
 export const syncDriver = () => (waiting ??= inTurn(exchange).then(runDuties));

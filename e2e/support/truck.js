@@ -1,0 +1,49 @@
+import { MINUTE } from "@docktally/rules/units";
+import { expect } from "./fixtures.js";
+
+const METERS_PER_DEGREE = 111_195;
+
+const northOf = ({ lat, lon }, meters) => ({
+	latitude: lat + meters / METERS_PER_DEGREE,
+	longitude: lon,
+	accuracy: 10,
+});
+
+/** Runs in the page, and notes each position that the browser gives the app. */
+function noteReadings() {
+	const read = Geolocation.prototype.getCurrentPosition;
+	Geolocation.prototype.getCurrentPosition = function (found, ...rest) {
+		const note = position => {
+			window.lastReading = { latitude: position.coords.latitude, at: Date.now() };
+			found(position);
+		};
+		read.call(this, note, ...rest);
+	};
+}
+
+/** Options for `open`: a browser that allows location, is `meters` from a place, and has a clock to wind on. */
+export const inTruck = (place, meters, time) => ({
+	permissions: ["geolocation"],
+	geolocation: northOf(place, meters),
+	async prepare(page) {
+		await page.clock.install({ time });
+		await page.addInitScript(noteReadings);
+	},
+});
+
+const lastReading = (page, name) =>
+	expect.poll(() => page.evaluate(key => window.lastReading?.[key] ?? 0, name));
+
+/** Moves the browser's own geolocation, and waits until the app has read it. */
+export async function driveTo(page, place, meters) {
+	const position = northOf(place, meters);
+	await page.context().setGeolocation(position);
+	await lastReading(page, "latitude").toBe(position.latitude);
+}
+
+/** Winds the clock on, and waits until the app has looked again. */
+export async function stayFor(page, minutes) {
+	const until = (await page.evaluate(() => Date.now())) + minutes * MINUTE;
+	await page.clock.fastForward(minutes * MINUTE);
+	await lastReading(page, "at").toBeGreaterThanOrEqual(until);
+}
