@@ -22,6 +22,8 @@ export const AGE_BANDS = {
 	over90: { label: "Over 90 days", from: 91 },
 };
 
+export const packetName = claim => `detention-claim-${claim.number}.pdf`;
+
 export const isDraft = claim => claim.status === "draft";
 
 export const isUnpaid = claim => UNPAID_STATUSES.includes(claim.status);

@@ -1,1 +1,3 @@
-export const claimTasks = {};
+import { mailClaim } from "../services/claims/claimDelivery.js";
+
+export const claimTasks = { mailClaim };

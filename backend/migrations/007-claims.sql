@@ -21,6 +21,7 @@ CREATE TABLE claims (
 	-- The load, carrier and customer as they were sent, and the PDF's key in the photo store.
 	frozen json,
 	packet_key text CHECK ((packet_key IS NULL) = (frozen IS NULL)),
+	packet_bytes integer,
 	mail_failed boolean NOT NULL DEFAULT false,
 	created_at timestamptz NOT NULL DEFAULT now(),
 	sent_at timestamptz,
@@ -38,6 +39,15 @@ CREATE INDEX ON claims (customer_id, number, id);
 CREATE INDEX ON claims (company_id, sent_at, id) WHERE status IN ('sent', 'approved', 'disputed', 'partlyPaid');
 CREATE INDEX ON claims (company_id) WHERE mail_failed;
 CREATE INDEX ON claims USING gin (search_text gin_trgm_ops);
+
+CREATE FUNCTION count_packet() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+	INSERT INTO photo_usage (company_id, bytes) VALUES (NEW.company_id, NEW.packet_bytes)
+	ON CONFLICT (company_id) DO UPDATE SET bytes = photo_usage.bytes + excluded.bytes;
+	RETURN NULL;
+END $$;
+
+CREATE TRIGGER count_packet AFTER UPDATE OF packet_bytes ON claims FOR EACH ROW EXECUTE FUNCTION count_packet();
 
 -- The ledger. A row of kind 'payment' carries the cents received, negative where it undoes another.
 CREATE TABLE claim_entries (

@@ -15,6 +15,7 @@ export const Claim = defineRecord("claims", {
 	replaces: DataTypes.INTEGER,
 	frozen: DataTypes.JSON,
 	packetKey: DataTypes.TEXT,
+	packetBytes: DataTypes.INTEGER,
 	mailFailed: DataTypes.BOOLEAN,
 	createdAt: DataTypes.DATE,
 	sentAt: DataTypes.DATE,

@@ -1,4 +1,4 @@
-import { UNPAID_STATUSES } from "@docktally/rules/claimLedger";
+import { AGE_BANDS, UNPAID_STATUSES } from "@docktally/rules/claimLedger";
 import { DAY } from "@docktally/rules/units";
 import { CLAIMABLE } from "./claimable.js";
 
@@ -17,4 +17,18 @@ export async function claimTotals(scope) {
 		[UNPAID_STATUSES, new Date(Date.now() - PAID_DAYS * DAY)],
 	);
 	return totals;
+}
+
+/** What is owed in each of the AGE_BANDS, as `{age, count, cents}`. */
+export async function claimAgeing(scope) {
+	const rows = await scope.select(
+		`SELECT width_bucket(date_part('day', now() - sent_at), $2::float[]) - 1 AS band,
+			count(*), sum(cents - paid_cents)::bigint AS cents
+		FROM claims WHERE status = ANY($1) GROUP BY band`,
+		[UNPAID_STATUSES, Object.values(AGE_BANDS).map(band => band.from)],
+	);
+	return Object.keys(AGE_BANDS).map((age, index) => {
+		const { count = 0, cents = 0 } = rows.find(row => row.band === index) ?? {};
+		return { age, count, cents };
+	});
 }

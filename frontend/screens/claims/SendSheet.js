@@ -1,0 +1,70 @@
+import { brokerChecks } from "@docktally/rules/claimChecks";
+import { isDraft } from "@docktally/rules/claimLedger";
+import { formatCount, formatMoney } from "@docktally/rules/format";
+import { overbillingWarnings } from "@docktally/rules/overbilling";
+import { useState } from "react";
+import { Banner } from "../../components/Banner";
+import { EmailField, TextField } from "../../components/forms/TextField";
+import { Text } from "../../components/Text";
+import { useApi } from "../../hooks/useApi";
+import { useNow } from "../../hooks/useNow";
+import { ClaimSheet } from "./ClaimSheet";
+
+const NO_MAIL = 'This server can\'t send e-mail. Choose "Download and mark sent", and send the PDF yourself.';
+
+function GapWarning({ claim }) {
+	const gaps = [...brokerChecks(claim, useNow()).filter(check => !check.ok), ...overbillingWarnings(claim)];
+	if (!gaps.length) return null;
+	return (
+		<Banner
+			message={`The broker may question ${formatCount(gaps.length, "point")}. You can still send it.`}
+		/>
+	);
+}
+
+export function SendSheet({ claim, action = "send", onClose }) {
+	const { contactEmail } = claim.load;
+	const config = useApi("/config");
+	return (
+		<ClaimSheet
+			claim={claim}
+			action={action}
+			title={`Send claim ${claim.number} for ${formatMoney(claim.cents)}`}
+			submitLabel="Send now"
+			defaultValues={{ to: claim.recipient ?? "" }}
+			success="Claim sent"
+			onClose={onClose}
+		>
+			{config.data?.mail === false ? (
+				<Banner message={NO_MAIL} />
+			) : (
+				isDraft(claim) && <GapWarning claim={claim} />
+			)}
+			<EmailField
+				name="to"
+				label="To"
+				hint={contactEmail && contactEmail !== claim.recipient && `With a copy to ${contactEmail}.`}
+			/>
+			<TextField multiline name="note" label="Message" placeholder="Optional" />
+			<Text variant="small" tone="muted">
+				Replies come to you. To change a claim once it is sent, void it and claim again.
+			</Text>
+		</ClaimSheet>
+	);
+}
+
+export function FailedMail({ claim }) {
+	const [open, setOpen] = useState(false);
+	const { kind, recipient } = claim.entries.findLast(entry => entry.mailStatus === "failed");
+	const [action, what] = kind === "followUp" ? ["follow-up", "follow-up"] : ["send", "claim"];
+	return (
+		<>
+			<Banner
+				tone="red"
+				message={`The ${what} could not be mailed to ${recipient}.`}
+				action={{ label: "Send again", onPress: () => setOpen(true) }}
+			/>
+			{open && <SendSheet claim={claim} action={action} onClose={() => setOpen(false)} />}
+		</>
+	);
+}
