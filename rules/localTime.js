@@ -48,8 +48,10 @@ export function toWallClock(time, timeZone) {
 	};
 }
 
-export const fromWallClock = ({ year, month, day, hours = 0, minutes = 0 }, timeZone) =>
-	toIso(new TZDate(year, month, day, hours, minutes, timeZone).getTime());
+export function fromWallClock({ year, month, day, hours = 0, minutes = 0 }, timeZone) {
+	const parts = [year, month, day, hours, minutes];
+	return toIso((timeZone ? new TZDate(...parts, timeZone) : new Date(...parts)).getTime());
+}
 
 /** "CST" */
 export const zoneName = (time, timeZone) => formatLocal(time, timeZone, "zonedTime").split(" ").at(-1);

@@ -15,3 +15,8 @@ test("a wall clock converts both ways on the day that clocks change", () => {
 	assert.equal(fromWallClock(wall, "America/New_York"), "2027-03-14T10:30:00.000Z");
 	assert.deepEqual(toWallClock("2027-03-14T10:30:00.000Z", "America/New_York"), wall);
 });
+
+test("with no zone, a wall clock is the device's own", () => {
+	const moment = "2027-01-05T14:02:00.000Z";
+	assert.equal(fromWallClock(toWallClock(moment)), moment);
+});

@@ -4,6 +4,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 const ENTRY = join(import.meta.dirname, "../../server.js");
+const KEPT_OUTPUT = 1_000_000;
 
 /** The production entry in a process of its own: `{url, pid, output(), stop(signal)}`. */
 export async function serverProcess(variables) {
@@ -21,6 +22,7 @@ export async function serverProcess(variables) {
 	const url = await new Promise((resolve, reject) => {
 		for (const stream of [child.stdout, child.stderr]) {
 			stream.on("data", text => {
+				if (output.length > KEPT_OUTPUT) return;
 				output += text;
 				const address = /listening on (\S+)/.exec(text)?.[1];
 				if (address) resolve(address);
