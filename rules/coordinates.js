@@ -34,7 +34,8 @@ function readPair(text) {
 	if (signed) return point(signed[1], signed[2]);
 
 	const parts = SIDES_LAST.exec(bare.replace(SIDES_FIRST, "$2 $1 $4 $3"));
-	if (!parts) return undefined;
+	// With no decimals or minutes, "50 N 100 W" is a street address in Utah.
+	if (!parts || /^\d+ . \d+ .$/.test(bare)) return undefined;
 	const angles = [parts.slice(1, 5), parts.slice(5)];
 	const [lat, lon] = ["NS", "EW"].map(sides => angles.find(angle => sides.includes(angle[3])));
 	return lat && lon && point(toDegrees(lat), toDegrees(lon));

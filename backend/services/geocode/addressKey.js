@@ -52,6 +52,16 @@ export function splitAddress(text) {
 	return isZip ? { ...parts, zip: whole ?? short.padStart(5, "0") } : wordsOf(line);
 }
 
+const KNOWN_WORDS = [...SHORT_FORMS.keys(), ...STATE_CODES.keys()];
+
+/** The text less a last word that is on its way to a known one: "128 W 26th Stre", "Memphis T". */
+export const withoutHalfWord = text =>
+	text.replace(/[ ,]+([a-z]+)$/i, (ending, word) =>
+		KNOWN_WORDS.some(known => known.startsWith(word.toLowerCase()) && known.length > word.length)
+			? ""
+			: ending,
+	);
+
 /** The same text for every usual way of writing one address. */
 export function addressKey(text) {
 	const { beforeState, state, zip } = splitAddress(text);

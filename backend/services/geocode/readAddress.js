@@ -3,13 +3,21 @@ import { shortWords, splitAddress } from "./addressKey.js";
 const LONGEST_TOWN_NAME = 6;
 const UNIT = / (ste|unit|apt|bldg|rm|floor|dock|door|gate) (\w?\d\w*|[a-z])\b.*/;
 const NUMBER_AND_STREET = /^\w?\d\S* \S/;
+const STREET_END = /^(st|ave|rd|blvd|dr|ln|ct|cir|pl|way|pkwy|hwy|[ns]?[ew]?)$/;
 
-/** The towns whose name these words end with, and the words before that name. */
-function townAtEnd(towns, words, state) {
-	for (let length = Math.min(words.length, LONGEST_TOWN_NAME); length > 0; length--) {
-		const named = towns.get(words.slice(-length).join("")) ?? [];
+/** The towns whose name these words end with, and the words before that name. No name spans a comma. */
+function townAtEnd(towns, words, commas, state) {
+	const first = Math.max(
+		words.length - LONGEST_TOWN_NAME,
+		...commas.filter(comma => comma < words.length),
+		0,
+	);
+	for (let start = first; start < words.length; start++) {
+		const named = towns.get(words.slice(start).join("")) ?? [];
 		const places = named.filter(place => !state || place.state === state);
-		if (places.length) return { places, before: words.slice(0, -length) };
+		// There is a town called Lane, but "12 Oak Lane" is not in it.
+		const standsApart = state || commas.includes(start) || STREET_END.test(words[start - 1]);
+		if (places.length && standsApart) return { places, before: words.slice(0, start) };
 	}
 	return undefined;
 }
@@ -20,17 +28,15 @@ function townAtEnd(towns, words, state) {
  */
 export function readAddress({ zips, towns }, text) {
 	const { words, beforeState, state, zip: code } = splitAddress(text);
-	const inState = state && townAtEnd(towns, beforeState, state);
+	const parts = text.split(/[,\n]/).map(shortWords);
+	const commas = parts.map((_, index) => parts.slice(0, index).flat().length);
+
+	const inState = state && townAtEnd(towns, beforeState, commas, state);
 	// A ZIP in another state than the town is more likely the slip.
 	const zip = inState && zips.get(code)?.state !== state ? undefined : zips.get(code);
-	const town = inState ?? townAtEnd(towns, words, zip?.state);
+	const town = inState ?? townAtEnd(towns, words, commas, zip?.state);
 
-	const streets = [
-		town?.before,
-		zip?.state === state && beforeState,
-		words,
-		...text.split(/[,\n]/).map(shortWords),
-	];
+	const streets = [town?.before, zip?.state === state && beforeState, words, ...parts];
 	const keys = streets.filter(Boolean).map(street => street.join(" ").replace(UNIT, ""));
 	return {
 		zip,

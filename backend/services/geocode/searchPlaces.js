@@ -1,7 +1,7 @@
 import { formatCoordinates, isLink, parseCoordinates } from "@docktally/rules/coordinates";
 import { MAX } from "@docktally/rules/limits";
 import { pageOfFacilities } from "../facilities/facilityService.js";
-import { townKey } from "./addressKey.js";
+import { townKey, withoutHalfWord } from "./addressKey.js";
 import { openGazetteer } from "./gazetteer.js";
 import { readAddress } from "./readAddress.js";
 import { suggestStreets } from "./streetAddresses.js";
@@ -41,13 +41,7 @@ async function ownFacilities(scope, q) {
 	}));
 }
 
-/** Pasted coordinates as they are. Otherwise the company's facilities, then street addresses, then towns. */
-export async function searchPlaces(scope, text) {
-	const point = parseCoordinates(text);
-	if (point)
-		return [{ label: formatCoordinates(point), ...point, approximate: false, source: "coordinates" }];
-	if (!text || isLink(text) || text.length > MAX.addressLength) return [];
-
+async function findPlaces(scope, text) {
 	const gazetteer = await openGazetteer();
 	const address = readAddress(gazetteer, text);
 	const [facilities, streets] = await Promise.all([
@@ -56,4 +50,17 @@ export async function searchPlaces(scope, text) {
 	]);
 	const towns = address.zip ? [address.zip] : [...address.towns, ...townsStartingWith(gazetteer, text)];
 	return [...facilities, ...asResults("address", streets, false), ...asResults("town", towns, true)];
+}
+
+/** Pasted coordinates as they are. Otherwise the company's facilities, then street addresses, then towns. */
+export async function searchPlaces(scope, text) {
+	const point = parseCoordinates(text);
+	if (point) {
+		return [{ label: formatCoordinates(point), ...point, approximate: false, source: "coordinates" }];
+	}
+	if (!text || isLink(text) || text.length > MAX.addressLength) return [];
+
+	const places = await findPlaces(scope, text);
+	const shorter = withoutHalfWord(text);
+	return places.length || !shorter || shorter === text ? places : findPlaces(scope, shorter);
 }

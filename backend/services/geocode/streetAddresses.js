@@ -2,6 +2,8 @@ import { townKey } from "./addressKey.js";
 
 // How far an address may lie from the centre of its ZIP or town: about 55 km.
 const REACH_DEGREES = 0.5;
+// How near an address under another town's name is still offered, as New York's is for Manhattan.
+const NEIGHBOUR_DEGREES = 0.06;
 const MOST_ROWS = 40;
 const MOST_TOWNS = 5;
 
@@ -48,11 +50,12 @@ export async function matchStreets(scope, addresses) {
 
 /** The loaded rows that a typed, or half-typed, address could mean, with whole matches first. */
 export async function suggestStreets(scope, address) {
-	const named = address.centre ? [address.centre] : [...address.towns.slice(0, MOST_TOWNS), ANYWHERE];
+	const { centre, towns } = address;
+	const named = centre ? [centre] : [...towns.slice(0, MOST_TOWNS), ANYWHERE];
 	const wanted = named.flatMap(place => around(address, place));
 	const rows = await findRows(scope, START_OF_KEY, wanted);
-	// With no ZIP or state, what looked like a town may be the start of the street: "100 Madison".
-	const possible = rows.filter(row => !address.centre || liesIn(address, row) !== false);
+	const isNear = ({ lat, lon }) => Math.hypot(lat - centre.lat, lon - centre.lon) < NEIGHBOUR_DEGREES;
+	const possible = rows.filter(row => !centre || liesIn(address, row) !== false || isNear(row));
 	const rank = row => 2 * address.streetKeys.includes(row.key) + Boolean(liesIn(address, row));
 	return possible.sort((one, other) => rank(other) - rank(one));
 }

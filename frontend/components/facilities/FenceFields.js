@@ -3,6 +3,7 @@ import { RADIUS_M } from "@docktally/rules/limits";
 import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { useColors } from "../../context/ThemeContext";
+import { useIsWide } from "../../hooks/useIsWide";
 import { useSetPin } from "../../hooks/useSetPin";
 import { Banner } from "../Banner";
 import { EmptyState } from "../EmptyState";
@@ -20,21 +21,15 @@ export function FenceFields() {
 	const [lat, lon, radiusM, approximate] = useWatch({ name: ["lat", "lon", "radiusM", "approximate"] });
 	const setPin = useSetPin();
 	const { line } = useColors();
+	const wide = useIsWide();
 	const hasPin = isOnEarth({ lat, lon });
 	return (
 		<>
-			{approximate && (
-				<Banner
-					icon="location-outline"
-					message="This pin is only the middle of the town or ZIP. Move it to the dock, or arrivals won't record by themselves."
-					action={{ label: "It's right", onPress: () => setPin({ lat, lon }) }}
-				/>
-			)}
 			{hasPin ? (
 				<View style={[styles.map, { borderColor: line }]}>
 					<FenceMap
 						fence={{ lat, lon, radiusM: drawable(radiusM), approximate }}
-						height={240}
+						height={wide ? 300 : 240}
 						onPlace={setPin}
 					/>
 				</View>
@@ -43,6 +38,14 @@ export function FenceFields() {
 					icon="location-outline"
 					title="No pin yet"
 					message="Search for the address, or enter its coordinates."
+				/>
+			)}
+			{/* Below the map, which then stays put when placing the pin takes this away. */}
+			{approximate && (
+				<Banner
+					icon="location-outline"
+					message="This pin is a guess, so it isn't geofenced. Move it to the dock."
+					action={{ label: "It's right", onPress: () => setPin({ lat, lon }) }}
 				/>
 			)}
 			<Text variant="small" tone="muted">

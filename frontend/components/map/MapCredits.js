@@ -1,12 +1,11 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useColors } from "../../context/ThemeContext";
-import { Row } from "../Layout";
 import { CreditLink } from "./CreditLink";
 
 /** The logo and links that Mapbox's terms ask for wherever its tiles show. */
 export const MapCredits = () => (
-	<Row wrap gap={0} style={styles.credits}>
+	<View style={styles.credits}>
 		<MaterialCommunityIcons
 			role="img"
 			aria-label="Mapbox"
@@ -17,7 +16,16 @@ export const MapCredits = () => (
 		<CreditLink label="© Mapbox" url="https://www.mapbox.com/about/maps" />
 		<CreditLink label="© OpenStreetMap" url="https://www.openstreetmap.org/copyright" />
 		<CreditLink label="Improve this map" url="https://www.mapbox.com/map-feedback" />
-	</Row>
+	</View>
 );
 
-const styles = StyleSheet.create({ credits: { columnGap: 8, paddingHorizontal: 10, paddingVertical: 2 } });
+const styles = StyleSheet.create({
+	credits: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		columnGap: 8,
+		paddingHorizontal: 10,
+		paddingVertical: 2,
+	},
+});

@@ -17,7 +17,6 @@ const SaveOncePlaced = () => <SubmitBar label="Save and next" disabled={useWatch
 export const PinToPlace = ({ facility, onSkip, ...screen }) => (
 	<EditorScreen
 		{...facilityForm(facility)}
-		success="Pin placed"
 		actions={<Button label="Skip" onPress={onSkip} />}
 		footer={<SaveOncePlaced />}
 		{...screen}

@@ -1,0 +1,124 @@
+import { readFile } from "node:fs/promises";
+import { MAGNOLIA } from "../backend/tests/support/carrier.js";
+import { button, field, fillIn, heading, text } from "./support/controls.js";
+import { expect, test } from "./support/fixtures.js";
+import { inspect } from "./support/inspect.js";
+
+const map = page => page.getByRole("group", { name: /^Map: / });
+const pin = page => map(page).locator(".leaflet-marker-icon");
+const circle = page => map(page).locator(".leaflet-overlay-pane path");
+const degrees = async (page, label) => Number(await field(page, label).inputValue());
+
+test("Acceptance check 3: Facility search", async ({ carrier, open }) => {
+	const page = await open(carrier.dispatcher, "facilities");
+	const outside = [];
+	page.on(
+		"request",
+		request => request.url().startsWith(carrier.dispatcher.url) || outside.push(request.url()),
+	);
+	await button(page, "New facility").click();
+	await fillIn(page, { Name: "Prairie Paper Mill", Address: "zzyzx qqq" });
+	await expect(text(page, "No match")).toBeVisible();
+	await button(page, "Add facility").click();
+	await expect(text(page, "This is required.")).toHaveCount(2);
+
+	await field(page, "Address").fill("900 N Mingo Rd, Tulsa, OK 74116");
+	await expect(page.getByRole("link", { name: /GeoNames/ })).toBeVisible();
+	await inspect(page, "facility-search");
+	await button(page, /^Tulsa, OK 74116/).click();
+	await expect(field(page, "Address")).toHaveValue("900 N Mingo Rd, Tulsa, OK 74116");
+	await expect(field(page, "Latitude")).toHaveValue("36.175");
+	await expect(field(page, "Longitude")).toHaveValue("-95.8477");
+	await expect(map(page)).toHaveAccessibleName("Map: a pin at 36.17500, -95.84770 with a 300 m circle");
+	await expect(pin(page)).toBeVisible();
+	await expect(circle(page)).toBeVisible();
+	await expect(text(page, "This pin is a guess")).toBeVisible();
+
+	await test.step("a tap on the circle's edge moves the pin 300 m, and a drag moves it on", async () => {
+		await map(page).scrollIntoViewIfNeeded();
+		const { x, y, width } = await circle(page).boundingBox();
+		await page.mouse.click(x + width / 2, y + 3);
+		await expect(text(page, "This pin is a guess")).toBeHidden();
+		expect(await degrees(page, "Latitude")).toBeCloseTo(36.1777, 3);
+		await pin(page).dragTo(map(page), { targetPosition: { x: 100, y: 120 }, steps: 4 });
+		await expect.poll(() => degrees(page, "Longitude")).toBeLessThan(-95.85);
+	});
+
+	await field(page, "Latitude").fill("https://maps.apple.com/?ll=36.1702,-95.8688");
+	await field(page, "Longitude").clear();
+	await field(page, "Longitude").pressSequentially("-95.8705");
+	await button(page, "Add facility").click();
+	await expect(button(page, /Prairie Paper Mill/)).toContainText(/36\.17020, -95\.87050C[SD]T300 m/);
+	expect(outside).toEqual([]);
+});
+
+test("a facility is found, edited over Mapbox's tiles, and removed once unused", async ({
+	carrier,
+	open,
+}) => {
+	await carrier.assign({ stops: [{ type: "pickup", facilityId: carrier.facilities[0].id }] });
+	const body = await readFile(new URL("../frontend/assets/logo.png", import.meta.url));
+	const page = await open(carrier.dispatcher, "facilities", {
+		async prepare(page) {
+			await page.route("**/config", route => route.fulfill({ json: { mapboxToken: "pk.test" } }));
+			await page.route("https://api.mapbox.com/**", route => route.fulfill({ body }));
+		},
+	});
+	await field(page, "Search facilities").fill("stateline road");
+	await expect(button(page, /Redbud/)).toBeHidden();
+	await button(page, /Magnolia/).click();
+	await expect(map(page).locator("img.leaflet-tile-loaded").first()).toHaveAttribute(
+		"src",
+		/tiles\/256\/\d+\/\d+\/\d+\?access_token=pk\.test$/,
+	);
+	await expect(page.getByRole("link")).toHaveText(["© Mapbox", "© OpenStreetMap", "Improve this map"]);
+	await inspect(page, "facility-editor");
+
+	await field(page, "Geofence radius").fill("50");
+	await button(page, "Save").click();
+	await expect(text(page, "Enter at least 100.")).toBeVisible();
+	await button(page, "Remove facility").click();
+	await button(page, "Remove").click();
+	await expect(text(page, "This facility is on a load")).toBeVisible();
+	await field(page, "Geofence radius").fill("450");
+	await button(page, "Save").click();
+	await expect(button(page, /Magnolia/)).toContainText("450 m");
+
+	await field(page, "Search facilities").fill("redbud");
+	await button(page, /Redbud/).click();
+	await field(page, "Name").fill("About to go");
+	await button(page, "Remove facility").click();
+	await button(page, "Remove").click();
+	await expect(text(page, "No match")).toBeVisible();
+});
+
+test("a dispatcher is led through the pins to place", async ({ carrier, open }) => {
+	const guess = name => carrier.dispatcher.post("/facilities", { ...MAGNOLIA, name, approximate: true });
+	await guess("Bay State Cartons and Corrugated Packaging, North Receiving Annex");
+	const delta = await guess("Delta Beverage Depot");
+	const page = await open(carrier.dispatcher, "facilities");
+	await expect(text(page, "2 pins to place")).toBeVisible();
+	await inspect(page, "facilities");
+
+	await button(page, "Place pins").click();
+	await expect(button(page, "Save and next")).toBeDisabled();
+	await inspect(page, "place-pins");
+	await button(page, "Skip").click();
+	await expect(text(page, delta.name)).toBeVisible();
+	await field(page, "Longitude").fill(`35°01'30"N 89°55'12"W`);
+	await button(page, "Save and next").click();
+	await expect(text(page, "1 pin left")).toBeVisible();
+	expect(await carrier.dispatcher.get(`/facilities/${delta.id}`)).toMatchObject({
+		lat: 35.025,
+		lon: -89.92,
+		approximate: false,
+		address: MAGNOLIA.address,
+	});
+
+	await button(page, "Go through them").click();
+	await button(page, "It's right").click();
+	await button(page, "Save and next").click();
+	await button(page, "Done").click();
+	await expect(heading(page, "Facilities")).toBeVisible();
+	await expect(button(page, "Place pins")).toBeHidden();
+});
