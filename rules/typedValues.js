@@ -22,10 +22,26 @@ export function parseClockTime(text) {
 	return { hours, minutes: Number(minute) };
 }
 
-/** "3/14/2027" or "3-14-27", month first, as `{year, month, day}` with the month counted from 0. */
+const MONTHS = "january february march april may june july august september october november december".split(
+	" ",
+);
+
+const DATE_SPELLINGS = [
+	/^(?<month>\d{1,2})[/.-](?<day>\d{1,2})[/.-](?<year>\d\d|\d{4})$/,
+	/^(?<year>\d{4})[/.-](?<month>\d{1,2}|[a-z]{3,9})[/.-](?<day>\d{1,2})$/,
+	/^(?<year>20\d\d)(?<month>\d\d)(?<day>\d\d)$/,
+	/^(?<month>[a-z]{3,9})\.?[ /-](?<day>\d{1,2})(?:st|nd|rd|th)?(?:, ?|[ /-])(?<year>\d\d|\d{4})$/,
+	/^(?<day>\d{1,2})(?:st|nd|rd|th)?[ /-]?(?<month>[a-z]{3,9})\.?,?[ /-]?(?<year>\d\d|\d{4})$/,
+];
+
+/** "3/14/27" (month first), "2027-03-14" or "Mar 14, 2027", as `{year, month, day}` with the month counted from 0. */
 export function parseDate(text) {
-	const parts = /^(\d{1,2})[/.-](\d{1,2})[/.-](\d\d|\d{4})$/.exec(text.trim());
+	const written = text.trim().toLowerCase();
+	const parts = DATE_SPELLINGS.find(spelling => spelling.test(written))?.exec(written).groups;
 	if (!parts) return undefined;
-	const [month, day, year] = [parts[1] - 1, Number(parts[2]), Number(parts[3].padStart(4, "20"))];
+	const month = /\d/.test(parts.month)
+		? parts.month - 1
+		: MONTHS.findIndex(name => name.startsWith(parts.month));
+	const [day, year] = [Number(parts.day), Number(parts.year.padStart(4, "20"))];
 	return new Date(Date.UTC(year, month, day)).getUTCMonth() === month ? { year, month, day } : undefined;
 }

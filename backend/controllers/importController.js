@@ -1,0 +1,22 @@
+import { findRefusedRows, runImport } from "../services/imports/importService.js";
+import { TEMPLATES } from "../services/imports/templates.js";
+import { sendCsv } from "./sendCsv.js";
+
+export const run =
+	kind =>
+	({ scope, body, req }) =>
+		runImport(scope, { ...body, kind, bytes: req.file.buffer });
+
+export const refused =
+	kind =>
+	async ({ scope, body, req, res }) => {
+		const { headings, rows } = await findRefusedRows(scope, { ...body, kind, bytes: req.file.buffer });
+		return sendCsv(res, `refused-${kind}.csv`, headings, [rows]);
+	};
+
+export const template =
+	kind =>
+	({ res }) =>
+		sendCsv(res, `${kind}-template.csv`, Object.keys(TEMPLATES[kind][0]), [
+			TEMPLATES[kind].map(Object.values),
+		]);

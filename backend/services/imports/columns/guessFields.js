@@ -1,0 +1,72 @@
+import { isImportField, joinField } from "@docktally/rules/importFields";
+import { loadCandidate, placeCandidates } from "./fieldCandidates.js";
+import { isKnownHeading, readHeading } from "./readHeading.js";
+import { commonKind } from "./valueKinds.js";
+
+const PLACING = ["name", "address", "city", "zip", "lat", "coordinates"];
+
+const likeliest = column => column.candidates[0].field;
+const isPlacing = column => PLACING.includes(likeliest(column));
+
+/** "Name, Address, Name, Address": each time that a field comes round again, the next stop starts. */
+function slotsByRepeat(columns) {
+	let seen = new Set();
+	let number = 1;
+	return columns.map(column => {
+		if (seen.has(likeliest(column))) [seen, number] = [new Set(), number + 1];
+		seen.add(likeliest(column));
+		return `stop${number}`;
+	});
+}
+
+/** Which stop of its row each column belongs to. With a row for each stop, there are no slots. */
+function slotsOf(columns) {
+	const placed = new Set(
+		columns.filter(column => column.slot && isPlacing(column)).map(column => column.slot),
+	);
+	if (placed.size > 1) {
+		// "Shipper, City, Consignee, City": a plain heading goes with the stop named before it.
+		let current;
+		return columns.map(column => (current = column.slot || current));
+	}
+	const plain = columns.filter(column => !column.slot && ["address", "city"].includes(likeliest(column)));
+	const spellings = plain.map(column => (column.placeFields.length ? column.key : likeliest(column)));
+	if (new Set(spellings).size < spellings.length) return slotsByRepeat(columns);
+	return columns.map(column => (column.slot && !placed.has(column.slot) && placed.size ? undefined : ""));
+}
+
+/** The field of each column, or null, from its heading and its `samples`. */
+export function guessFields(importKind, table) {
+	const unheaded = table.filter(({ written }) => isKnownHeading(written)).length < 2;
+	const columns = table.map(({ written, samples }, index) => ({
+		...readHeading(written),
+		kind: commonKind(samples),
+		index,
+	}));
+	const offers = [];
+	const placeColumns = [];
+	for (const column of columns) {
+		const { index } = column;
+		const ofLoad = importKind === "loads" && loadCandidate(column, unheaded);
+		const candidates = placeCandidates(column, columns[index - 1], columns[index + 1], unheaded);
+		if (ofLoad) offers.push({ ...ofLoad, index });
+		else if (candidates.length) placeColumns.push({ ...column, candidates });
+	}
+
+	const slots = importKind === "loads" ? slotsOf(placeColumns) : placeColumns.map(() => "");
+	placeColumns.forEach(({ index, slot, candidates, kind }, at) => {
+		if (slots[at] === undefined) return;
+		// A column that names its stop, and has values, comes before one that doesn't.
+		const handicap = (slot === slots[at] ? 0 : 4) + (kind === "blank" ? 4 : 0);
+		for (const { field, rank } of candidates) {
+			const ownField = importKind === "facilities" && field === "savedName" ? "name" : field;
+			offers.push({ index, field: joinField(slots[at], ownField), rank: rank + handicap });
+		}
+	});
+
+	const fields = columns.map(() => null);
+	for (const { index, field } of offers.sort((one, other) => one.rank - other.rank)) {
+		if (isImportField(importKind, field) && !fields.includes(field)) fields[index] ??= field;
+	}
+	return fields;
+}

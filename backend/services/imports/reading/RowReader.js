@@ -1,0 +1,54 @@
+import { fieldLabel, joinField } from "@docktally/rules/importFields";
+import { cellFault, RowFault } from "../RowFault.js";
+
+/** One row's cells by field. */
+export class RowReader {
+	constructor(columnsByField, row, slot = "") {
+		Object.assign(this, { columnsByField, row, slot });
+	}
+
+	inSlot(slot) {
+		return new RowReader(this.columnsByField, this.row, slot);
+	}
+
+	column(field) {
+		return this.columnsByField.get(joinField(this.slot, field));
+	}
+
+	text(field) {
+		return this.row.cells[this.column(field)?.index] ?? "";
+	}
+
+	/** The first of these fields' cells that is filled or, failing that, that the file has. */
+	cell(...fields) {
+		const field = fields.find(one => this.text(one)) ?? fields.find(one => this.column(one)) ?? fields[0];
+		const heading = this.column(field)?.heading ?? fieldLabel(joinField(this.slot, field));
+		return { row: this.row.number, heading, text: this.text(field) };
+	}
+
+	/** What `parse` makes of a cell, or undefined for a blank one. One that it can't read refuses the row. */
+	value(field, parse, cause) {
+		const text = this.text(field);
+		if (!text) return undefined;
+		const value = parse(text);
+		if (value === undefined) throw cellFault(this.cell(field), cause);
+		return value;
+	}
+
+	limitedText(field, max) {
+		return this.value(
+			field,
+			text => (text.length > max ? undefined : text),
+			`is over ${max} characters long.`,
+		);
+	}
+
+	/** An unquoted comma moves every later cell into the wrong column. */
+	checkWidth(width) {
+		if (this.row.cells.length <= width) return;
+		throw new RowFault(
+			this.row.number,
+			"This row has more cells than there are headings. Look for a comma outside quotes, or give the last column a heading.",
+		);
+	}
+}

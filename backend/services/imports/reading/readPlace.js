@@ -1,0 +1,108 @@
+import { MAX, RADIUS_M } from "@docktally/rules/limits";
+import { stateCode } from "../../geocode/addressKey.js";
+import { cellFault } from "../RowFault.js";
+import { parseAmount, parseCoordinate, parsePoint } from "./writtenNumbers.js";
+
+const UNITED_STATES = /^(u\.?s\.?(a\.?)?|united states( of america)?)?$/i;
+const PLACEHOLDER = /^(n\/a|null|none|nan|tbd|-+)$/i;
+const SPREADSHEET_ERROR = /^#(n\/a|ref!|value!|name\?|div\/0!|#+)$/i;
+
+function filled(row, field) {
+	const text = row.text(field);
+	if (SPREADSHEET_ERROR.test(text)) throw cellFault(row.cell(field), "is a spreadsheet error.");
+	return PLACEHOLDER.test(text) ? "" : text;
+}
+
+/** A spreadsheet takes a ZIP for a number, and drops its leading zeros. */
+function restoreZip(text) {
+	const [, first, plusFour] = /^(\d{3,5})[- ]?(\d{4})$/.exec(text) ?? [];
+	const digits = first ?? String(parseAmount(text.replace(/^(\d\d?)\.(\d{3})$/, "$1$2")));
+	if (!/^\d{3,5}$/.test(digits)) return text;
+	return digits.padStart(5, "0") + (plusFour ? `-${plusFour}` : "");
+}
+
+function readAddress(row) {
+	const [written, city, region, zip, country] = ["address", "city", "state", "zip", "country"].map(field =>
+		filled(row, field),
+	);
+	const atHome = UNITED_STATES.test(country);
+	const state = (atHome && stateCode(region)) || region;
+	const postal = atHome && (!region || stateCode(region)) ? restoreZip(zip) : zip;
+	const line = written.replace(/(?<=, ?(?:CT|MA|ME|NH|NJ|RI|VT),? )\d{4}$/i, "0$&");
+	const street = [filled(row, "houseNumber"), line, filled(row, "unit")].filter(Boolean).join(" ");
+
+	// A full address may come with its parts in columns of their own too.
+	const afterStreet = ` ${line
+		.replace(/^[^,]*/, "")
+		.replaceAll(",", " ")
+		.toLowerCase()} `;
+	const missing = part => part && !afterStreet.includes(` ${part.toLowerCase()} `);
+	const area = [missing(region) && state, postal].filter(missing).join(" ");
+	const address = [street, missing(city) && city, area, !atHome && missing(country) && country]
+		.filter(Boolean)
+		.join(", ");
+	return {
+		address,
+		inStates: atHome && Boolean(stateCode(/\b([A-Z]{2}),? \d{5}\b/.exec(address)?.[1] ?? "")),
+	};
+}
+
+function readPoint(row, inStates) {
+	const degrees = (field, most, example) =>
+		row.value(
+			field,
+			text => (Math.abs(parseCoordinate(text)) <= most ? parseCoordinate(text) : undefined),
+			`is not a number of degrees from -${most} to ${most}, such as ${example}.`,
+		);
+	const apart = filled(row, "lat") || filled(row, "lon");
+	if (!apart && !filled(row, "coordinates")) return {};
+	const { lat, lon } = apart
+		? { lat: degrees("lat", 90, "34.9921"), lon: degrees("lon", 180, "-89.7843") }
+		: row.value("coordinates", parsePoint, "is not a latitude and a longitude, such as 34.9921, -89.7843.");
+
+	if (lat === undefined || lon === undefined) {
+		throw cellFault(
+			row.cell(lat === undefined ? "lat" : "lon"),
+			"is empty. Give both coordinates, or neither.",
+		);
+	}
+	// Systems write 0, 0 for a place that they never found.
+	if (!lat && !lon) return {};
+	if (Math.abs(lat) > 90 || Math.abs(lon) > 180 || lat < -60) {
+		throw cellFault(
+			row.cell("lat", "coordinates"),
+			"is nowhere that a truck goes. Are latitude and longitude swapped?",
+		);
+	}
+	if (inStates && lon > 60 && lon < 130) {
+		throw cellFault(row.cell("lon", "coordinates"), "is in Asia. A longitude in the US has a minus sign.");
+	}
+	return { lat, lon };
+}
+
+function parseRadius(text) {
+	const meters = Math.round(parseAmount(text.replace(/ ?m$/i, "")));
+	return meters >= RADIUS_M.min && meters <= RADIUS_M.max ? meters : undefined;
+}
+
+/** Whichever a row has of a facility's `{name, address, lat, lon, radiusM}`, with the `cell` to blame for it. */
+export function readPlace(row) {
+	const { address, inStates } = readAddress(row);
+	const cell = row.cell("address", "city", "zip", "savedName", "name", "lat", "coordinates");
+	if (address.length > MAX.addressLength)
+		throw cellFault(cell, `makes an address of over ${MAX.addressLength} characters.`);
+	const nameField = ["savedName", "name"].find(field => filled(row, field));
+	return {
+		name: nameField ? row.limitedText(nameField, MAX.nameLength) : "",
+		address,
+		...readPoint(row, inStates),
+		radiusM: row.value(
+			"radius",
+			parseRadius,
+			`is not a radius from ${RADIUS_M.min} to ${RADIUS_M.max} meters.`,
+		),
+		cell: { ...cell, text: address || cell.text },
+	};
+}
+
+export const isBlankPlace = ({ name, address, lat }) => !name && !address && lat === undefined;

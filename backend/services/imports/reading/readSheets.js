@@ -1,0 +1,83 @@
+import { IMPORT_MAX } from "@docktally/rules/importFields";
+import chardet from "chardet";
+import iconv from "iconv-lite";
+import Papa from "papaparse";
+import { badField } from "../../../errors.js";
+import { tooManyRows } from "./findTable.js";
+import { readWorkbook } from "./readWorkbook.js";
+
+const ZIP_ARCHIVE = "504b0304";
+const OLD_OR_LOCKED_WORKBOOK = "d0cf11e0";
+
+const SAMPLE_BYTES = 32 * 1024;
+// On a few accented letters, chardet can't tell these from the Western code page that Excel uses in the US.
+const LOOK_ALIKES = /^(ISO-8859-[29]|windows-125[0478])$/;
+
+// Room for the titles and totals around the longest table.
+const SPARE_ROWS = 100;
+
+function decode(bytes) {
+	const firstAccent = bytes.findIndex(byte => byte > 127);
+	const sample = bytes.subarray(Math.max(0, firstAccent - SAMPLE_BYTES), firstAccent + SAMPLE_BYTES);
+	const likeliest = chardet
+		.analyse(sample)
+		.find(({ name }) => iconv.encodingExists(name) && !LOOK_ALIKES.test(name));
+	return iconv.decode(bytes, likeliest?.name.replace("ISO-8859-1", "windows-1252") ?? "UTF-8");
+}
+
+/** Text as a person sees it: one line, plain spaces and digits, and nothing invisible. */
+const tidy = cell =>
+	cell
+		.replace(/[\uFF01-\uFF5E]/g, wide => wide.normalize("NFKC"))
+		.replace(/[\s\p{Cc}\u200B]+/gu, " ")
+		.trim()
+		// Exports guard a cell from Excel as ="004417" or '=text.
+		.replace(/^="(.*)"$|^'(?=[=+@\d-])/, "$1")
+		.toWellFormed()
+		.normalize();
+
+function keepFilled(rows, number, rawCells) {
+	const last = rawCells.findLastIndex(cell => cell.trim());
+	const cells = rawCells.slice(0, Math.min(last, IMPORT_MAX.columns) + 1).map(tidy);
+	if (cells.some(Boolean)) rows.push({ number, cells });
+	if (rows.length > IMPORT_MAX.rows + SPARE_ROWS) throw tooManyRows();
+}
+
+function readDelimited(bytes) {
+	const written = decode(bytes).replace(/\r+\n?/g, ends =>
+		ends.endsWith("\n") ? "\n" : "\n".repeat(ends.length),
+	);
+	const [hint = "", delimiter] = /^"?sep=(.)"?\n/i.exec(written) ?? [];
+	// Quotes count only straight after the separator.
+	const text = written.slice(hint.length).replace(/([,;|\t]) +"(?!"[^,;|\t\n])/g, '$1"');
+	const guess = Papa.parse(text, { delimiter, preview: 1, skipEmptyLines: "greedy" }).meta;
+
+	const rows = [];
+	let number = 0;
+	Papa.parse(text, {
+		delimiter: guess.delimiter,
+		newline: "\n",
+		step({ data, errors }) {
+			number += 1;
+			if (errors.length)
+				throw badField("file", `Row ${number} has a stray or unclosed quote, or this is not a CSV file.`);
+			keepFilled(rows, number, data);
+		},
+	});
+	return rows;
+}
+
+/** Each sheet's `name` and filled `rows`, as `{number, cells}`. Every cell is text. */
+export async function readSheets(bytes) {
+	const signature = bytes.toString("hex", 0, 4);
+	if (signature === OLD_OR_LOCKED_WORKBOOK) {
+		throw badField("file", "This is an old .xls workbook, or it has a password. Save it as XLSX or CSV.");
+	}
+	if (signature !== ZIP_ARCHIVE) return [{ rows: readDelimited(bytes) }];
+
+	return (await readWorkbook(bytes)).map(({ name, grid }) => {
+		const rows = [];
+		grid.forEach((cells, index) => keepFilled(rows, index + 1, cells));
+		return { name, rows };
+	});
+}

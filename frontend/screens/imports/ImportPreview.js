@@ -1,0 +1,98 @@
+import { dotted } from "@docktally/rules/format";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+import { Banner } from "../../components/Banner";
+import { Button } from "../../components/Button";
+import { EmptyState } from "../../components/EmptyState";
+import { Columns } from "../../components/Layout";
+import { Loaded } from "../../components/Loaded";
+import { Screen } from "../../components/Screen";
+import { ColumnsCard } from "./ColumnsCard";
+import { ImportBar } from "./ImportBar";
+import { ImportCounts } from "./ImportCounts";
+import { IMPORT_KINDS } from "./importKinds";
+import { importRequests } from "./importRequests";
+import { PreviewRows } from "./PreviewRows";
+import { QuestionsCard } from "./QuestionsCard";
+import { RefusedRows } from "./RefusedRows";
+import { TermsCard, TermsSheet } from "./Terms";
+
+/** What the file would do, asked of the server again after each choice. */
+export function ImportPreview({ kind, file, onSaved, onStartOver }) {
+	const requests = importRequests(kind, file);
+	const [choices, setChoices] = useState({});
+	const [editingTerms, setEditingTerms] = useState(false);
+	const query = useQuery({
+		queryKey: ["import", kind, file.chosenAt, choices],
+		queryFn: ({ signal }) => requests.preview(choices, signal),
+		placeholderData: keepPreviousData,
+		// Each fetch uploads the file, so only a choice asks for one.
+		staleTime: "static",
+		gcTime: 0,
+	});
+	const add = (name, more) => setChoices(before => ({ ...before, [name]: { ...before[name], ...more } }));
+	const editTerms = () => setEditingTerms(true);
+
+	const footer = query.data && (
+		<ImportBar
+			kind={kind}
+			plan={query.data}
+			checking={query.isFetching}
+			save={() => requests.save(choices)}
+			onSaved={result => onSaved({ result, choices })}
+			onNeedTerms={editTerms}
+		/>
+	);
+
+	const renderPlan = plan => (
+		<Columns
+			aside={
+				<>
+					{kind === "loads" && <TermsCard policy={plan.policy} onEdit={editTerms} />}
+					<ColumnsCard kind={kind} plan={plan} onChange={mapping => add("mapping", mapping)} />
+				</>
+			}
+		>
+			{plan.missing ? (
+				<Banner tone="red" message={`${plan.missing} Choose it under Columns.`} />
+			) : (
+				<>
+					<ImportCounts result={plan} />
+					<QuestionsCard plan={plan} onAnswer={answers => add("answers", answers)} />
+					<RefusedRows rejected={plan.rejected} download={() => requests.downloadRefused(choices)} />
+					<PreviewRows kind={kind} plan={plan} />
+				</>
+			)}
+		</Columns>
+	);
+
+	return (
+		<Screen
+			back
+			title={IMPORT_KINDS[kind].title}
+			subtitle={dotted(file.name, query.data?.sheet && `Sheet “${query.data.sheet}” only`)}
+			actions={<Button label="Start over" onPress={onStartOver} />}
+			footer={footer}
+		>
+			{query.error?.isFinal ? (
+				<EmptyState
+					icon="document-outline"
+					tone="red"
+					title="This file can't be imported"
+					message={query.error.message}
+					action={{ label: "Choose another", onPress: onStartOver }}
+				/>
+			) : (
+				<Loaded query={query}>{renderPlan}</Loaded>
+			)}
+			{editingTerms && (
+				<TermsSheet
+					policy={query.data?.policy}
+					check={policy => requests.preview({ ...choices, policy })}
+					onChosen={policy => setChoices({ ...choices, policy })}
+					onClose={() => setEditingTerms(false)}
+				/>
+			)}
+		</Screen>
+	);
+}
