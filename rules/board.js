@@ -1,6 +1,7 @@
 import { priceLoad } from "./detention.js";
 import { currentStop } from "./loadStatus.js";
 import { firstToldAt, noticePlan, noticesAt } from "./notices.js";
+import { untoldDetention } from "./officeReminders.js";
 
 /** The most loads that one request for the board's changed trucks can name. */
 export const MOST_TRUCKS_BY_ID = 100;
@@ -22,7 +23,7 @@ export function runningDetention(loads, now) {
 	return { count: amounts.length, cents: amounts.reduce((sum, cents) => sum + cents, 0) };
 }
 
-/** What the customer knows of a truck on site: `{state, at?}`, as told, failed, sending, due or untold. */
+/** What the customer knows of a truck on site, as `{state, at?}`: told, failed, sending, due, toCall or untold. */
 export function brokerState(load, now) {
 	const stop = currentStop(load);
 	const unsent = noticesAt(load, stop).find(notice => !notice.sentAt);
@@ -30,6 +31,6 @@ export function brokerState(load, now) {
 	if (toldAt) return { state: "told", at: toldAt };
 	if (unsent) return { state: unsent.status === "failed" ? "failed" : "sending" };
 	const [next] = noticePlan({ ...load, stops: [stop] }, now);
-	if (!next) return { state: "untold" };
+	if (!next) return { state: untoldDetention(load)?.from <= now ? "toCall" : "untold" };
 	return next.at > now ? { state: "due", at: next.at } : { state: "sending" };
 }

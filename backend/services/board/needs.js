@@ -43,16 +43,16 @@ const failedNotices = scope =>
 
 const failedClaims = scope =>
 	scope.select(
-		`SELECT claims.id, number, cents, reference FROM claims JOIN loads ON loads.id = load_id
+		`SELECT claims.id, cents, reference FROM claims JOIN loads ON loads.id = load_id
 		WHERE mail_failed ORDER BY number DESC LIMIT ${MOST_OF_A_KIND}`,
 	);
 
 const overdueClaims = scope =>
 	scope.select(
-		`SELECT id, number, cents - paid_cents AS cents, sent_at AS "sentAt", status,
-			(SELECT reference FROM loads WHERE loads.id = load_id),
-			(SELECT name FROM customers WHERE customers.id = customer_id) AS "customerName"
-		FROM claims WHERE status = ANY($1) AND sent_at < $2 AND NOT EXISTS (
+		`SELECT claims.id, cents - paid_cents AS cents, sent_at AS "sentAt", status, name AS "customerName", email,
+			(SELECT reference FROM loads WHERE loads.id = load_id)
+		FROM claims LEFT JOIN customers ON customers.id = customer_id
+		WHERE status = ANY($1) AND sent_at < $2 AND NOT EXISTS (
 			SELECT FROM claim_entries WHERE claim_id = claims.id AND kind = 'followUp' AND entered_at > $3
 		)
 		ORDER BY sent_at LIMIT ${MOST_OF_A_KIND}`,

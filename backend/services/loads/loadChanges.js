@@ -1,4 +1,5 @@
 import { broadcast, officeRoom, userRoom } from "../broadcast.js";
+import { followLoad } from "../claims/draftColumns.js";
 import { scheduleMail } from "../notices/mailSchedule.js";
 
 /** The ids of these loads, by driver. */
@@ -20,6 +21,7 @@ export function announceLoads(scope, loads) {
  * Given the load `before`, a change that moves no mail costs no statement.
  */
 export async function afterLoadChange(tx, load, before) {
+	await followLoad(tx, load);
 	await scheduleMail(tx, load, before);
 	announceLoads(tx, [load]);
 }

@@ -5,6 +5,7 @@ import { appointmentLabel, STOP_TYPE_LABELS } from "@docktally/rules/labels";
 import { formatLocal } from "@docktally/rules/localTime";
 import { policySentence } from "@docktally/rules/policySentence";
 import { stopTimeline } from "@docktally/rules/timeline";
+import { toMs } from "@docktally/rules/units";
 
 const joined = (separator, parts) => parts.filter(Boolean).join(separator);
 const facts = rows =>
@@ -23,9 +24,24 @@ const HEADLINES = {
 			? `Our truck has left ${place}`
 			: `The load was cancelled with our truck at ${place}`;
 		if (!price.cents) return `${ending}. No detention is due for this stop.`;
-		return `${ending}. ${price.layover ? "The layover" : "Detention"} at this stop comes to ${formatMoney(price.cents)}. Our claim will follow with the paperwork.`;
+		return `${ending}. ${price.layover ? "The layover" : "Detention"} at this stop comes to ${formatMoney(price.cents)}. Our claim and the paperwork come separately.`;
 	},
 };
+
+function times(load, stop, { freeEndsAt }) {
+	const steps = stopTimeline(load, stop).map(({ label, event }) => ({ label, event, at: event?.at }));
+	return [
+		...steps,
+		{ label: "End of free time", at: freeEndsAt },
+		{ label: "Load cancelled", at: !stop.departedAt && load.cancelledAt },
+	]
+		.filter(({ at }) => at)
+		.sort((a, b) => toMs(a.at) - toMs(b.at))
+		.map(({ label, event, at }) => ({
+			label,
+			value: joined(" ", [formatLocal(at, stop.facility.timeZone), event && `(${sourceLabel(event)})`]),
+		}));
+}
 
 function caveats({ policy, cancelledAt }, stop) {
 	const awaitsCheckIn = policy.startBasis === "checkIn" && stop.status === "arrived" && !cancelledAt;
@@ -41,9 +57,8 @@ function caveats({ policy, cancelledAt }, stop) {
 /** A notice as plain text: the news, then the references, the times with their sources, the sum and the terms. */
 export function noticeText({ kind, load, stop, company, dispatcherName }) {
 	const { name: place, address, timeZone } = stop.facility;
-	const local = time => time && formatLocal(time, timeZone);
 	const price = priceLoad(load).stops[load.stops.indexOf(stop)];
-	const freeEnds = local(price.freeEndsAt);
+	const freeEnds = formatLocal(price.freeEndsAt, timeZone);
 	return joined("\n\n", [
 		HEADLINES[kind]({ place, freeEnds, stop, price }),
 		facts([
@@ -55,12 +70,7 @@ export function noticeText({ kind, load, stop, company, dispatcherName }) {
 		]),
 		facts([
 			{ label: "Appointment", value: stop.appointmentAt && appointmentLabel(stop) },
-			...stopTimeline(load, stop).map(({ label, event }) => ({
-				label,
-				value: event && `${local(event.at)} (${sourceLabel(event)})`,
-			})),
-			{ label: "Load cancelled", value: !stop.departedAt && local(load.cancelledAt) },
-			{ label: "End of free time", value: freeEnds },
+			...times(load, stop, price),
 		]),
 		caveats(load, stop),
 		kind === "departed" && facts(price.steps),

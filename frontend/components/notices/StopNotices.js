@@ -1,11 +1,13 @@
 import { dotted } from "@docktally/rules/format";
 import { formatLocal } from "@docktally/rules/localTime";
 import { NOTICE_LABELS, noticesAt } from "@docktally/rules/notices";
+import { useState } from "react";
 import { useUser } from "../../stores/sessionStore";
+import { Button } from "../Button";
 import { Icon } from "../Icon";
 import { Divider, Row, Stack } from "../Layout";
 import { Text } from "../Text";
-import { NoteCallButton } from "./NoteCallButton";
+import { CallSheet } from "./CallSheet";
 import { RetryNoticeButton } from "./RetryNoticeButton";
 
 const Line = ({ icon = "mail-outline", tone = "muted", title, detail, children }) => (
@@ -50,6 +52,7 @@ function arrangement({ customer }) {
 }
 
 function NoticeLog({ load, stop }) {
+	const [calling, setCalling] = useState(false);
 	return (
 		<Stack gap={10} role="group" aria-label="Notices">
 			<Divider />
@@ -57,8 +60,9 @@ function NoticeLog({ load, stop }) {
 				<Notice key={notice.id} stop={stop} notice={notice} />
 			))}
 			<Line icon="notifications-outline" detail={arrangement(load)}>
-				<NoteCallButton load={load} stop={stop} />
+				<Button label="Note a call" onPress={() => setCalling(true)} />
 			</Line>
+			{calling && <CallSheet load={load} stop={stop} onClose={() => setCalling(false)} />}
 		</Stack>
 	);
 }

@@ -8,6 +8,7 @@ import { SearchBox } from "../../components/forms/SearchBox";
 import { Row } from "../../components/Layout";
 import { RecordList } from "../../components/lists/RecordList";
 import { Loaded } from "../../components/Loaded";
+import { CallSheet } from "../../components/notices/CallSheet";
 import { Screen } from "../../components/Screen";
 import { useIsWide } from "../../hooks/useIsWide";
 import { listNeeds } from "./listNeeds";
@@ -50,8 +51,10 @@ export function BoardScreen({ navigation }) {
 	const board = useBoard();
 	const [view, setView] = useState("trucks");
 	const [typed, setTyped] = useState();
-	const { trucks, money, needs, readAt } = board.data ?? {};
-	const groups = trucks ? listNeeds(needs, trucks, readAt) : [];
+	// Kept here, because the row that opened it goes when the truck leaves.
+	const [call, setCall] = useState();
+	const { trucks, money } = board.data ?? {};
+	const groups = trucks ? listNeeds(board.data, setCall) : [];
 	const crowded = trucks?.length > ROOM_FOR[wide ? "desk" : "phone"];
 	const showsNeeds = crowded && view === "needs";
 	const searchable = crowded && wide && !showsNeeds;
@@ -62,27 +65,30 @@ export function BoardScreen({ navigation }) {
 	};
 
 	return (
-		<Screen fixed={!showsNeeds} title="Board" actions={wide && <LoadButtons />} onRefresh={board.refetch}>
-			{crowded && (
-				<Row spread>
-					<Chips label="Show" options={optionsOf(views)} value={view} onChange={setView} />
-					{searchable && <SearchBox label="Find a truck" onSearch={setTyped} style={styles.search} />}
-				</Row>
-			)}
-			{showsNeeds ? (
-				<Loaded query={board}>{() => <NeedsYou groups={groups} />}</Loaded>
-			) : (
-				<RecordList
-					query={{ ...board, data: q ? matching(trucks, q) : trucks }}
-					columns={TRUCK_COLUMNS}
-					renderCard={renderTruckCard}
-					onOpen={({ id }) => navigation.navigate("Load", { loadId: id })}
-					empty={q ? NO_MATCH : NO_TRUCKS}
-					header={trucks && <MoneyTiles trucks={trucks} money={money} />}
-					footer={trucks && !crowded && <NeedsYou groups={groups} />}
-				/>
-			)}
-		</Screen>
+		<>
+			<Screen fixed={!showsNeeds} title="Board" actions={wide && <LoadButtons />} onRefresh={board.refetch}>
+				{crowded && (
+					<Row spread>
+						<Chips label="Show" options={optionsOf(views)} value={view} onChange={setView} />
+						{searchable && <SearchBox label="Find a truck" onSearch={setTyped} style={styles.search} />}
+					</Row>
+				)}
+				{showsNeeds ? (
+					<Loaded query={board}>{() => <NeedsYou groups={groups} />}</Loaded>
+				) : (
+					<RecordList
+						query={{ ...board, data: q ? matching(trucks, q) : trucks }}
+						columns={TRUCK_COLUMNS}
+						renderCard={renderTruckCard}
+						onOpen={({ id }) => navigation.navigate("Load", { loadId: id })}
+						empty={q ? NO_MATCH : NO_TRUCKS}
+						header={trucks && <MoneyTiles trucks={trucks} money={money} />}
+						footer={trucks && !crowded && <NeedsYou groups={groups} />}
+					/>
+				)}
+			</Screen>
+			{call && <CallSheet {...call} onClose={() => setCall()} />}
+		</>
 	);
 }
 

@@ -19,6 +19,7 @@ const BROKER_PILLS = {
 	due: { label: "Due" },
 	sending: { label: "Sending", tone: "blue" },
 	failed: { label: "Mail failed", tone: "red", icon: "alert-circle" },
+	toCall: { label: "Not told", tone: "amber", icon: "call" },
 	untold: { label: "Not told" },
 };
 

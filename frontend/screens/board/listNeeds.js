@@ -1,16 +1,16 @@
 import { deadlineLabel, deadlineUrgency } from "@docktally/rules/claimDeadline";
-import { daysUnpaid } from "@docktally/rules/claimLedger";
+import { CLAIM_STATUS_LABELS, daysUnpaid } from "@docktally/rules/claimLedger";
 import { dotted, formatCount, formatMoney } from "@docktally/rules/format";
 import { formatLocal } from "@docktally/rules/localTime";
 import { untoldDetention } from "@docktally/rules/officeReminders";
 import { phoneHealth } from "@docktally/rules/phoneHealth";
+import { Button } from "../../components/Button";
 import { claimWindowLabel } from "../../components/customers/claimWindowLabel";
 import { RemindDriverButton } from "../../components/drivers/PhoneStatus";
-import { NoteCallButton } from "../../components/notices/NoteCallButton";
 import { RetryNoticeButton } from "../../components/notices/RetryNoticeButton";
-import { GoButton, ReviewClaimButton } from "./NeedActions";
+import { FollowUpButton, GoButton, ReviewClaimButton } from "./NeedActions";
 
-function untold(truck, now) {
+function untold(truck, now, onCall) {
 	const { stop, freeEndsAt, from = Infinity } = untoldDetention(truck) ?? {};
 	if (now < from) return [];
 	const starts = `${freeEndsAt > now ? "starts" : "started"} ${deadlineLabel(freeEndsAt, now, stop.facility.timeZone)}`;
@@ -24,7 +24,7 @@ function untold(truck, now) {
 			stop.facility.name,
 			truck.contactName && `Ask for ${truck.contactName}`,
 		),
-		action: <NoteCallButton load={truck} stop={stop} />,
+		action: <Button label="Note a call" onPress={() => onCall({ load: truck, stop })} />,
 	};
 }
 
@@ -49,13 +49,15 @@ const failedNotice = ({ id, reference, recipient, reason }) => ({
 	action: <RetryNoticeButton noticeId={id} />,
 });
 
+const openClaim = claimId => <GoButton label="Open claim" screen="Claim" params={{ claimId }} />;
+
 const failedClaim = ({ id, reference, cents }) => ({
 	id,
 	icon: "mail-unread-outline",
 	tone: "red",
 	title: `The claim mail for ${reference} did not go out`,
 	detail: dotted(formatMoney(cents), "Check the address and send it again"),
-	action: <GoButton label="Open claim" screen="Claim" params={{ claimId: id }} />,
+	action: openClaim(id),
 });
 
 function phone(need) {
@@ -76,8 +78,9 @@ const overdueClaim = (claim, now) => ({
 	icon: "hourglass-outline",
 	tone: "amber",
 	title: `${claim.reference} is unpaid after ${formatCount(daysUnpaid(claim, now), "day")}`,
-	detail: dotted(formatMoney(claim.cents), claim.customerName),
-	action: <GoButton label="Follow up" screen="Claim" params={{ claimId: claim.id }} />,
+	detail: dotted(formatMoney(claim.cents), claim.customerName, CLAIM_STATUS_LABELS[claim.status]),
+	action:
+		claim.email && claim.status !== "disputed" ? <FollowUpButton claimId={claim.id} /> : openClaim(claim.id),
 });
 
 const pins = count => ({
@@ -99,9 +102,9 @@ const customers = count => ({
 });
 
 /** The board's needs in words, each with its action, in groups from the most pressing down. */
-export const listNeeds = (needs, trucks, now) =>
+export const listNeeds = ({ needs, trucks, readAt: now }, onCall) =>
 	[
-		{ noun: "call", items: trucks.flatMap(truck => untold(truck, now)) },
+		{ noun: "call", items: trucks.flatMap(truck => untold(truck, now, onCall)) },
 		{ noun: "notice", items: needs.failedNotices.map(failedNotice) },
 		{ noun: "deadline", items: needs.deadlines.map(need => deadline(need, now)) },
 		{ noun: "claim mail", items: needs.failedClaims.map(failedClaim) },

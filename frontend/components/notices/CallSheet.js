@@ -1,11 +1,10 @@
-import { useState } from "react";
 import { api } from "../../services/api";
-import { Button } from "../Button";
 import { DateTimeField } from "../forms/DateTimeField";
 import { FormSheet } from "../forms/FormSheet";
 import { TextField } from "../forms/TextField";
 
-const CallSheet = ({ load, stop, onClose }) => (
+/** Logs a phone call to the customer among a stop's notices. */
+export const CallSheet = ({ load, stop, onClose }) => (
 	<FormSheet
 		title={`Note a call about ${load.reference}`}
 		submitLabel="Save call"
@@ -29,14 +28,3 @@ const CallSheet = ({ load, stop, onClose }) => (
 		/>
 	</FormSheet>
 );
-
-/** Logs a phone call to the customer among a stop's notices. */
-export function NoteCallButton({ load, stop }) {
-	const [open, setOpen] = useState(false);
-	return (
-		<>
-			<Button label="Note a call" onPress={() => setOpen(true)} />
-			{open && <CallSheet load={load} stop={stop} onClose={() => setOpen(false)} />}
-		</>
-	);
-}
