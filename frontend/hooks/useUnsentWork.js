@@ -6,5 +6,6 @@ import { useUploads } from "./useUploads";
 /** How many `steps` and `photos` of the signed-in user are only on this device. */
 export function useUnsentWork() {
 	const { entries } = useStore(outboxStore);
-	return { steps: waitingEntries(entries, useUser()).length, photos: useUploads().length };
+	const photos = useUploads().filter(({ failure }) => !failure?.isLost);
+	return { steps: waitingEntries(entries, useUser()).length, photos: photos.length };
 }

@@ -16,6 +16,7 @@ export const uploadsOf = (entries, user) => entries.filter(entry => entry.userId
 export const documentsOf = (load, uploads) => [
 	...load.documents,
 	...uploads
+		.filter(({ failure }) => !failure?.isLost)
 		.map(({ document, failure }) => ({ ...document, uploadState: failure ? "failed" : "queued", failure }))
 		.filter(({ id, loadId }) => loadId === load.id && !load.documents.some(stored => stored.id === id)),
 ];

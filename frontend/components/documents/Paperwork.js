@@ -33,17 +33,19 @@ async function withdrawDocument({ id, uploadState }) {
 	syncDriver();
 }
 
-/** A load's photos, and which are missing. A driver also adds them here, and sees those that are unsent. */
-export function Paperwork({ load }) {
+/**
+ * A load's photos, and which are missing. A driver also adds them here, and sees those that are unsent.
+ * Nothing can be withdrawn from a `frozen` copy of a load.
+ */
+export function Paperwork({ load, frozen }) {
 	const navigation = useNavigation();
 	const isDriver = useUser()?.role === "driver";
 	const documents = described(load.stops, useDocuments(load));
 	const [viewedId, setViewedId] = useState(null);
 	const withdraw = useAction(withdrawDocument, { success: "Photo withdrawn" });
-	const photos = documents.filter(({ failure }) => !failure?.isLost);
 	const unsent = documents.filter(({ uploadState }) => uploadState !== "done");
-	const lacking = load.stops.filter(stop => stop.departedAt && !hasRequiredDocument(stop, photos));
-	const viewed = photos.find(({ id }) => id === viewedId);
+	const lacking = load.stops.filter(stop => stop.departedAt && !hasRequiredDocument(stop, documents));
+	const viewed = documents.find(({ id }) => id === viewedId);
 
 	function withdrawViewed() {
 		setViewedId(null);
@@ -52,9 +54,9 @@ export function Paperwork({ load }) {
 
 	return (
 		<Card title="Paperwork">
-			{photos.length ? (
+			{documents.length ? (
 				<Row wrap align="flex-start">
-					{photos.map(document => (
+					{documents.map(document => (
 						<Thumbnail key={document.id} document={document} onPress={() => setViewedId(document.id)} />
 					))}
 				</Row>
@@ -87,7 +89,11 @@ export function Paperwork({ load }) {
 				/>
 			)}
 			{viewed && (
-				<PhotoViewer document={viewed} onWithdraw={withdrawViewed} onClose={() => setViewedId(null)} />
+				<PhotoViewer
+					document={viewed}
+					onWithdraw={!frozen && withdrawViewed}
+					onClose={() => setViewedId(null)}
+				/>
 			)}
 		</Card>
 	);

@@ -16,7 +16,7 @@ const MOST_ZOOM = 5;
 const NOT_FETCHED = { message: "There is no signal, or this photo has been withdrawn." };
 
 function ZoomingPhoto({ document, ...zoomable }) {
-	const { well, line, muted } = useColors();
+	const { line, muted } = useColors();
 	const [state, setState] = useState("loading");
 	if (state === "failed") {
 		return (
@@ -26,7 +26,7 @@ function ZoomingPhoto({ document, ...zoomable }) {
 		);
 	}
 	return (
-		<View style={[styles.stage, { backgroundColor: well, borderColor: line }]}>
+		<View style={[styles.stage, { backgroundColor: line }]}>
 			<ReactNativeZoomableView
 				minZoom={1}
 				maxZoom={MOST_ZOOM}
@@ -74,7 +74,10 @@ export function PhotoViewer({ document, onWithdraw, onClose }) {
 		<Modal statusBarTranslucent aria-label={document.title} onRequestClose={onClose}>
 			<Stack grow style={[safeArea, { backgroundColor: useColors().page }]}>
 				<Stack grow style={styles.page}>
-					<ItemRow title={document.title} detail={dotted(name, formatLocal(document.takenAt, timeZone))}>
+					<ItemRow
+						title={dotted(document.title, name)}
+						detail={`Added ${formatLocal(document.takenAt, timeZone)}`}
+					>
 						<IconButton icon="close" label="Close" onPress={onClose} />
 					</ItemRow>
 					<ZoomingPhoto
@@ -90,7 +93,7 @@ export function PhotoViewer({ document, onWithdraw, onClose }) {
 								<Button icon="remove" aria-label="Zoom out" onPress={() => zoomBy(-1)} />
 								<Button icon="add" aria-label="Zoom in" onPress={() => zoomBy(1)} />
 							</Row>
-							<Button icon="trash-outline" label="Withdraw" onPress={() => setAsking(true)} />
+							{onWithdraw && <Button icon="trash-outline" label="Withdraw" onPress={() => setAsking(true)} />}
 						</Row>
 					)}
 				</Stack>
@@ -102,5 +105,5 @@ export function PhotoViewer({ document, onWithdraw, onClose }) {
 const styles = StyleSheet.create({
 	page: { padding: 16 },
 	centred: { justifyContent: "center" },
-	stage: { flex: 1, borderRadius: 20, borderWidth: 1, overflow: "hidden" },
+	stage: { flex: 1, borderRadius: 20, overflow: "hidden" },
 });

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useColors } from "../../context/ThemeContext";
-import { dropPhoto } from "../../services/uploads/photoQueue";
 import { retryPhoto } from "../../services/uploads/sendPhotos";
 import { uploadProgressStore } from "../../stores/uploadsStore";
 import { Button } from "../Button";
@@ -31,17 +30,12 @@ export function UploadStatus({ id, title, failure }) {
 		now.id === id ? Math.round(now.fraction * 100) : null,
 	);
 	if (percent !== null) return <Sending title={title} percent={percent} />;
-	const hasReason = failure?.status || failure?.isLost;
 	return (
 		<ItemRow
 			title={title}
-			detail={hasReason ? `Upload failed. ${failure.message}` : "Saved here, not sent yet."}
+			detail={failure?.status ? `Upload failed. ${failure.message}` : "Saved here, not sent yet."}
 		>
-			{failure?.isLost ? (
-				<Button label="Dismiss" aria-label={`Dismiss ${title}`} onPress={() => dropPhoto(id)} />
-			) : (
-				failure && <Button label="Retry" aria-label={`Retry ${title}`} onPress={() => retryPhoto(id)} />
-			)}
+			{failure && <Button label="Retry" aria-label={`Retry ${title}`} onPress={() => retryPhoto(id)} />}
 		</ItemRow>
 	);
 }

@@ -33,14 +33,24 @@ function savedText(steps, photos) {
 	return `${counts.join(" and ")} ${steps + photos === 1 ? "is" : "are"} saved on this phone.`;
 }
 
+function stateOf(failure, steps, photos) {
+	if (!failure)
+		return {
+			tone: "blue",
+			icon: "cloud-upload-outline",
+			message: `Sending ${formatCount(photos, "photo")}.`,
+		};
+	const cause = failure.status ? "The server is having trouble." : "No signal.";
+	return { icon: "cloud-offline-outline", message: `${cause} ${savedText(steps, photos)}` };
+}
+
 function Waiting({ failure, steps, photos }) {
 	const [listing, setListing] = useState(false);
 	const view = { label: "View", onPress: () => setListing(true) };
 	return (
 		<>
 			<Banner
-				icon="cloud-offline-outline"
-				message={`${failure.status ? "The server is having trouble." : "No signal."} ${savedText(steps.length, photos.length)}`}
+				{...stateOf(failure, steps.length, photos.length)}
 				action={steps.length || photos.length ? view : { label: "Retry", onPress: syncDriver }}
 			/>
 			{listing && <UnsentSheet steps={steps} photos={photos} onClose={() => setListing(false)} />}
@@ -77,7 +87,9 @@ export function SyncBanner() {
 	const failure = useStore(connectionStore).failure ?? photos.find(upload => upload.failure)?.failure;
 	return (
 		<>
-			{failure && <Waiting failure={failure} steps={waitingEntries(entries, user)} photos={photos} />}
+			{(failure || photos.length > 0) && (
+				<Waiting failure={failure} steps={waitingEntries(entries, user)} photos={photos} />
+			)}
 			{refusedEntries(entries, user).map(entry => (
 				<RefusedStep key={entry.event.id} {...entry} />
 			))}

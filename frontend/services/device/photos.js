@@ -1,4 +1,5 @@
 import { File, Paths, UploadType } from "expo-file-system";
+import { getCameraPermissionsAsync } from "expo-image-picker";
 import { checkSize, photoPicker, toJpeg } from "./photoPicker";
 
 // Worked out afresh each time, since an update moves the document folder on iOS.
@@ -6,6 +7,8 @@ const fileOf = id => new File(Paths.document, `${id}.jpg`);
 
 export const photos = {
 	...photoPicker,
+
+	isRefused: async () => (await getCameraPermissionsAsync()).status === "denied",
 
 	/** Keeps a picked photo under this id as a JPEG, outside the cache, which the system may empty. */
 	async keep(id, uri) {

@@ -36,6 +36,8 @@ export const push = {
 		return (await Notifications.requestPermissionsAsync()).granted;
 	},
 
+	isRefused: async () => (await Notifications.getPermissionsAsync()).status === "denied",
+
 	/** The phone's APNs or FCM token, or null in a build with neither or with no signal. */
 	register: () =>
 		new Promise(resolve => {

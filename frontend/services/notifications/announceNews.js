@@ -3,13 +3,13 @@ import { paperworkRequest } from "@docktally/rules/paperworkRequest";
 import { loadsStore } from "../../stores/loadsStore";
 import { notificationsStore } from "../../stores/notificationsStore";
 import { sessionStore } from "../../stores/sessionStore";
-import { currentLoads } from "../driver/currentLoads";
+import { loadsWithUploads } from "../uploads/photoQueue";
 import { fromMessage, notifyOnce } from "./notifyOnce";
 
 /** Raises a notification for each change to the loads since the last look, and each request for paperwork. */
 export async function announceNews() {
 	const [{ userId }, { known }] = await Promise.all([loadsStore.read(), notificationsStore.read()]);
-	const loads = await currentLoads();
+	const loads = await loadsWithUploads();
 	if (userId !== sessionStore.getState().user?.id) return;
 	const changes = newsSince(known?.userId === userId ? known.loads : null, loads);
 	const requests = loads.map(paperworkRequest).filter(Boolean);

@@ -2,9 +2,8 @@ import { remindersFor } from "@docktally/rules/reminders";
 import { SECOND } from "@docktally/rules/units";
 import { notificationsStore } from "../../stores/notificationsStore";
 import { sessionStore } from "../../stores/sessionStore";
-import { documentsOf, uploadsOf, uploadsStore } from "../../stores/uploadsStore";
 import { device } from "../device";
-import { currentLoads } from "../driver/currentLoads";
+import { loadsWithUploads } from "../uploads/photoQueue";
 import { markShown, notifyOnce, toMessage } from "./notifyOnce";
 
 // Any nearer, and the date may have passed by the time that the system reads it.
@@ -14,13 +13,8 @@ const SOONEST_SCHEDULED_MS = 2 * SECOND;
 const scheduledSinceLaunch = new Set();
 
 async function wantedReminders() {
-	const loads = await currentLoads();
-	const { user } = sessionStore.getState();
-	if (!user?.remindersOn) return [];
-	const onTheirWay = uploadsOf(uploadsStore.getState().entries, user).filter(
-		entry => !entry.failure?.isFinal,
-	);
-	return remindersFor(loads.map(load => ({ ...load, documents: documentsOf(load, onTheirWay) })));
+	const loads = await loadsWithUploads();
+	return sessionStore.getState().user?.remindersOn ? remindersFor(loads) : [];
 }
 
 async function withdraw(key, at) {

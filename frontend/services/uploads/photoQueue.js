@@ -1,7 +1,17 @@
 import { toIso } from "@docktally/rules/units";
 import { randomUUID } from "expo-crypto";
-import { uploadsStore } from "../../stores/uploadsStore";
+import { sessionStore } from "../../stores/sessionStore";
+import { documentsOf, uploadsOf, uploadsStore } from "../../stores/uploadsStore";
 import { device } from "../device";
+import { currentLoads } from "../driver/currentLoads";
+
+/** The driver's loads as they will be once the photos on their way have arrived. */
+export async function loadsWithUploads() {
+	const loads = await currentLoads();
+	const uploads = uploadsOf(uploadsStore.getState().entries, sessionStore.getState().user);
+	const onTheirWay = uploads.filter(({ failure }) => !failure?.isFinal);
+	return loads.map(load => ({ ...load, documents: documentsOf(load, onTheirWay) }));
+}
 
 async function queuePhoto(entry, uri) {
 	const document = { ...entry.document, id: randomUUID(), takenAt: toIso(Date.now()) };
