@@ -37,9 +37,9 @@ export const FACILITY_FIELDS = { ...PLACE_FIELDS, radius: "Radius in meters" };
 export const STOP_FIELDS = {
 	...PLACE_FIELDS,
 	savedName: "Saved facility's name",
-	date: "Appointment date",
+	date: "Appointment or its date",
 	time: "Appointment time",
-	endDate: "Window's end date",
+	endDate: "Window's end or its date",
 	endTime: "Window's end time",
 	zone: "Time zone",
 	type: "Pickup or delivery",

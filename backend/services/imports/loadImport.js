@@ -18,6 +18,8 @@ export const customersOf = loads => [...new Set(loads.map(load => load.customer)
 
 async function matchFacilities(scope, questions, loads) {
 	const matcher = await FacilityMatcher.open(scope, questions);
+	const described = loads.flatMap(load => load.places ?? []).filter(place => !isNameOnly(place));
+	await advanceAll(described, place => void matcher.match(place));
 	// A stop that has only a name may mean a facility that a later row describes.
 	for (const nameOnly of [false, true]) {
 		await advanceAll(loads, ({ stops }) => {

@@ -58,6 +58,14 @@ export function ImportPreview({ kind, file, onSaved, onStartOver }) {
 			) : (
 				<>
 					<ImportCounts result={plan} />
+					{plan.columns
+						.filter(column => column.overlooked)
+						.map(({ heading }) => (
+							<Banner
+								key={heading}
+								message={`“${heading}” seems to hold addresses, but is not used. Check it under Columns.`}
+							/>
+						))}
 					<QuestionsCard plan={plan} onAnswer={answers => add("answers", answers)} />
 					<RefusedRows rejected={plan.rejected} download={() => requests.downloadRefused(choices)} />
 					<PreviewRows kind={kind} plan={plan} />

@@ -3,6 +3,8 @@ import { splitField } from "@docktally/rules/importFields";
 import { badField } from "../../../errors.js";
 import { shortened } from "../RowFault.js";
 import { guessFields } from "./guessFields.js";
+import { OTHER_MATTERS } from "./headingWords.js";
+import { commonKind } from "./valueKinds.js";
 
 const SAMPLES = 50;
 
@@ -13,6 +15,9 @@ function samplesOf(rows, index) {
 	}
 	return samples;
 }
+
+const holdsPlaces = (heading, samples) =>
+	!OTHER_MATTERS.test(heading.toLowerCase()) && ["address", "town"].includes(commonKind(samples));
 
 function applyMapping(fields, headings, mapping) {
 	for (const [heading, field] of Object.entries(mapping)) {
@@ -25,7 +30,7 @@ function applyMapping(fields, headings, mapping) {
 }
 
 /**
- * Each column as `{heading, field, sample}`. The mapping comes first, then the layout remembered under
+ * Each column as `{heading, field, sample, overlooked}`. The mapping comes first, then the layout remembered under
  * `layoutKey` for these headings, then the guess. Rows with no headings have no key.
  */
 export function chooseFields(kind, table, mapping, layouts) {
@@ -47,6 +52,7 @@ export function chooseFields(kind, table, mapping, layouts) {
 			heading,
 			field: fields[index],
 			sample: shortened(samples[0] ?? ""),
+			overlooked: !fields[index] && !remembered && !(heading in mapping) && holdsPlaces(heading, samples),
 		})),
 	};
 }

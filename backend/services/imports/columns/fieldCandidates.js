@@ -26,22 +26,25 @@ const ENDINGS = [
 	["zip", /(zip|postal)(code)?$/, ["zip"]],
 ];
 
+const DATES_AND_TIMES = [
+	["date", "time"],
+	["endDate", "endTime"],
+];
 const FIELD_OF_KIND = { address: "address", town: "city", coordinates: "coordinates" };
 const PLAIN_TO_SEE = { ...FIELD_OF_KIND, state: "state", lat: "lat", lon: "lon", type: "type" };
 const WITHOUT_HEADINGS = { date: "date", time: "time" };
 
-/** "Pickup time" may hold dates too, and "Appointment" only times. */
-function withOtherHalf({ field, rank }, kind) {
-	const halves = [
-		["date", "time"],
-		["endDate", "endTime"],
-	].find(pair => pair.includes(field));
-	if (!halves) return [{ field, rank }];
-	const fitting = kind === "time" ? [halves[1]] : kind === "date" || field === halves[0] ? halves : [field];
-	return fitting.map((half, index) => ({
-		field: half,
-		rank: rank + index + (half === field && kind !== "number" && kind !== "blank" ? 0 : 3),
-	}));
+/** "Pickup time" may hold dates too, "Appointment" only times, and "Late" neither. */
+function asDateOrTime({ field, rank }, { key, kind }) {
+	const [date, time] = DATES_AND_TIMES.find(pair => pair.includes(field)) ?? [];
+	if (!date) return [{ field, rank }];
+	if (kind === "date")
+		return [
+			{ field: date, rank },
+			{ field: time, rank: rank + 3 },
+		];
+	if (kind !== "time" && !/date|time|app?t|appointment|window/.test(key)) return [];
+	return [{ field: kind !== "time" && key.includes("date") ? date : time, rank }];
 }
 
 function byHeading({ key, bare, placeFields, kind }, next) {
@@ -52,7 +55,7 @@ function byHeading({ key, bare, placeFields, kind }, next) {
 		...placeFields
 			.filter(({ field, rank }) => BELIEVABLE[field]?.(kind, rank) ?? true)
 			.filter(({ field }) => field !== "houseNumber" || (/street/.test(next?.key) && next.kind !== "address"))
-			.flatMap(candidate => withOtherHalf(candidate, kind)),
+			.flatMap(candidate => asDateOrTime(candidate, { key, kind })),
 		byKind && { field: byKind, rank: RANK.bare },
 		mayBeTown && { field: "city", rank: next?.kind === "state" ? RANK.bare : RANK.ending },
 		vague && isText(kind) && { field: "name", rank: RANK.bare + (mayBeTown || byKind ? 1 : 0) },

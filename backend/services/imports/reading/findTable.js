@@ -5,8 +5,11 @@ import { isKnownHeading, readHeading } from "../columns/readHeading.js";
 import { looksLikeData } from "../columns/valueKinds.js";
 import { shortened } from "../RowFault.js";
 
-const ROWS_SEARCHED = 30;
+export const ROWS_SEARCHED = 30;
 const NO_RECORD = /^((grand |sub ?)?totals?:?( ?\(?\d+( \w+)?\)?)?|`{3})$/i;
+
+const UNIT_OR_HINT =
+	/^(-?|[([].*[)\]]|required|optional|usd|\$|h|hrs?|hours|min|m|deg|°|[mdy/-]{6,}|hh:mm)$/i;
 
 export const tooManyRows = () =>
 	tooLarge(`The file has over ${formatCount(IMPORT_MAX.rows, "row")}. Split it, and import each part.`);
@@ -17,12 +20,16 @@ const widthOf = rows => Math.max(0, ...rows.map(row => row.cells.length));
 const columnLetters = index =>
 	(index >= 26 ? columnLetters(Math.floor(index / 26) - 1) : "") + String.fromCharCode(65 + (index % 26));
 
+/** How many known headings a row has, if it holds no data. */
+export function headingScore(cells) {
+	const known = new Set(cells.filter(isKnownHeading)).size;
+	return known && !cells.some(looksLikeData) ? known : 0;
+}
+
 /** The row with the most known headings or, failing that, the first that is about as full as the rest. */
 function findHeadings(rows) {
 	const top = rows.slice(0, ROWS_SEARCHED);
-	const scores = top.map(({ cells }) =>
-		cells.some(looksLikeData) ? 0 : new Set(cells.filter(isKnownHeading)).size,
-	);
+	const scores = top.map(row => headingScore(row.cells));
 	const score = Math.max(0, ...scores);
 	if (score >= 2) return { score, at: scores.indexOf(score), headed: true };
 	const fullest = Math.max(...top.map(filledCount));
@@ -55,7 +62,7 @@ function distinctHeadings(cells, width) {
 
 /**
  * The table in the first sheet that has the most known headings: its `columns`, as `{heading, written}`,
- * and its `rows`, without titles, totals or repeats of the headings.
+ * and its `rows`, without titles, units, totals or repeats of the headings.
  */
 export function findTable(sheets) {
 	const filled = sheets.filter(sheet => sheet.rows.length);
@@ -68,7 +75,7 @@ export function findTable(sheets) {
 	const rows = allRows
 		.slice(headed ? at + 1 : at)
 		.filter(({ cells }) => !NO_RECORD.test(cells.find(Boolean)) || cells.some(looksLikeData))
-		.filter(({ cells }) => cells.some((cell, index) => cell !== top[index]));
+		.filter(({ cells }) => cells.some((cell, index) => cell !== top[index] && !UNIT_OR_HINT.test(cell)));
 	if (!rows.length) throw badField("file", "The file has no rows under its headings.");
 	if (rows.length > IMPORT_MAX.rows) throw tooManyRows();
 

@@ -23,7 +23,8 @@ export function dateHabits(texts) {
 	};
 }
 
-function readCell(row, field, cause) {
+function readCell(row, field, usualCause) {
+	const cause = NUMERIC_DATE.test(row.text(field)) ? CAUSES.date : usualCause;
 	const moment = row.value(field, parseMoment, cause) ?? {};
 	const { dayFirst, padsMidnight } = row.column(field) ?? {};
 	const [, first, second] = NUMERIC_DATE.exec(row.text(field)) ?? [];

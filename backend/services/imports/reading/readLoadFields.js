@@ -1,4 +1,3 @@
-import { formatMinutes } from "@docktally/rules/format";
 import { INCREMENTS, MAX } from "@docktally/rules/limits";
 import { cellFault } from "../RowFault.js";
 import { parseAmount, parseDuration, parseRate } from "./writtenNumbers.js";
@@ -16,7 +15,7 @@ const within = (value, most) => (Number.isInteger(value) && value >= 0 && value 
 const freeTime = (minutesPerUnit, example) => [
 	"freeMinutes",
 	text => within(parseDuration(text, minutesPerUnit), MAX.termMinutes),
-	`is not a free time of up to ${formatMinutes(MAX.termMinutes)}, such as ${example}.`,
+	`is not a free time of up to ${MAX.termMinutes / 60} hours, such as ${example}.`,
 ];
 
 // No broker gives 8 minutes free, or 15 hours. Between the two, the unit has to be written.

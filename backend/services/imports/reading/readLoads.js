@@ -5,7 +5,7 @@ import { advance } from "../records.js";
 import { cellFault } from "../RowFault.js";
 import { readAppointment } from "./readAppointment.js";
 import { readLoadFields } from "./readLoadFields.js";
-import { isBlankPlace, readPlace } from "./readPlace.js";
+import { isBlankPlace, placeCell, readPlace } from "./readPlace.js";
 import { parseAmount } from "./writtenNumbers.js";
 
 const SIDES = ["pickup", undefined, "stop", "delivery"];
@@ -24,7 +24,8 @@ function groupRows(rows, isRowPerStop) {
 	const groups = new Map();
 	let key;
 	for (const row of rows) {
-		const continues = isRowPerStop && key && !row.cell("driverEmail", "driverName").text;
+		const continues =
+			isRowPerStop && key && !row.cell("driverEmail", "driverName").text && placeCell(row).text;
 		key = row.text("reference").toLowerCase() || (continues ? key : row);
 		if (!groups.has(key)) groups.set(key, []);
 		groups.get(key).push(row);
@@ -92,10 +93,19 @@ function readLoad(rows, slots, width) {
 	};
 }
 
+/** A refused load may hold the only address of a facility that another load just names. */
+const readablePlaces = (rows, slots) =>
+	rows
+		.flatMap(row => slots.map(({ slot }) => advance({}, () => readPlace(row.inSlot(slot)))))
+		.filter(place => place.name);
+
 /** A record for each load, whether the file has a row for each load or a row for each stop. */
 export function readLoads(rows, columns) {
 	const slots = slotsIn(columns.map(column => column.field).filter(Boolean));
-	return groupRows(rows, slots.length === 1).map(group =>
-		advance({ rows: group.map(({ row }) => row.number) }, () => readLoad(group, slots, columns.length)),
-	);
+	return groupRows(rows, slots.length === 1).map(group => {
+		const load = advance({ rows: group.map(({ row }) => row.number) }, () =>
+			readLoad(group, slots, columns.length),
+		);
+		return load.fault ? { ...load, places: readablePlaces(group, slots) } : load;
+	});
 }

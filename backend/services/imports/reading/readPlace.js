@@ -5,7 +5,7 @@ import { parseAmount, parseCoordinate, parsePoint } from "./writtenNumbers.js";
 
 const UNITED_STATES = /^(u\.?s\.?(a\.?)?|united states( of america)?)?$/i;
 const PLACEHOLDER = /^(n\/a|null|none|nan|tbd|-+)$/i;
-const SPREADSHEET_ERROR = /^#(n\/a|ref!|value!|name\?|div\/0!|#+)$/i;
+const SPREADSHEET_ERROR = /^#(n\/a|error!|ref!|value!|name\?|div\/0!|#+)$/i;
 
 function filled(row, field) {
 	const text = row.text(field);
@@ -40,7 +40,8 @@ function readAddress(row) {
 	const area = [missing(region) && state, postal].filter(missing).join(" ");
 	const address = [street, missing(city) && city, area, !atHome && missing(country) && country]
 		.filter(Boolean)
-		.join(", ");
+		.join(", ")
+		.replace(/(?<=, [A-Z]{2}), (?=\d{5})/, " ");
 	return {
 		address,
 		inStates: atHome && Boolean(stateCode(/\b([A-Z]{2}),? \d{5}\b/.exec(address)?.[1] ?? "")),
@@ -85,10 +86,12 @@ function parseRadius(text) {
 	return meters >= RADIUS_M.min && meters <= RADIUS_M.max ? meters : undefined;
 }
 
+export const placeCell = row => row.cell("address", "city", "zip", "savedName", "name", "lat", "coordinates");
+
 /** Whichever a row has of a facility's `{name, address, lat, lon, radiusM}`, with the `cell` to blame for it. */
 export function readPlace(row) {
 	const { address, inStates } = readAddress(row);
-	const cell = row.cell("address", "city", "zip", "savedName", "name", "lat", "coordinates");
+	const cell = placeCell(row);
 	if (address.length > MAX.addressLength)
 		throw cellFault(cell, `makes an address of over ${MAX.addressLength} characters.`);
 	const nameField = ["savedName", "name"].find(field => filled(row, field));

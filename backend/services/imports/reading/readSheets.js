@@ -3,7 +3,7 @@ import chardet from "chardet";
 import iconv from "iconv-lite";
 import Papa from "papaparse";
 import { badField } from "../../../errors.js";
-import { tooManyRows } from "./findTable.js";
+import { headingScore, ROWS_SEARCHED, tooManyRows } from "./findTable.js";
 import { readWorkbook } from "./readWorkbook.js";
 
 const ZIP_ARCHIVE = "504b0304";
@@ -43,6 +43,19 @@ function keepFilled(rows, number, rawCells) {
 	if (rows.length > IMPORT_MAX.rows + SPARE_ROWS) throw tooManyRows();
 }
 
+/** A title, with commas in the addresses below it, misleads papaparse's guess. The headings settle it. */
+function separatorOf(text) {
+	const readings = ["", "\t", ";", "|", ","].map(delimiter => {
+		const { data, meta } = Papa.parse(text.slice(0, SAMPLE_BYTES), {
+			delimiter,
+			preview: ROWS_SEARCHED,
+			skipEmptyLines: "greedy",
+		});
+		return { separator: meta.delimiter, score: Math.max(1, ...data.map(headingScore)) };
+	});
+	return readings.sort((one, other) => other.score - one.score)[0].separator;
+}
+
 function readDelimited(bytes) {
 	const written = decode(bytes).replace(/\r+\n?/g, ends =>
 		ends.endsWith("\n") ? "\n" : "\n".repeat(ends.length),
@@ -50,12 +63,11 @@ function readDelimited(bytes) {
 	const [hint = "", delimiter] = /^"?sep=(.)"?\n/i.exec(written) ?? [];
 	// Quotes count only straight after the separator.
 	const text = written.slice(hint.length).replace(/([,;|\t]) +"(?!"[^,;|\t\n])/g, '$1"');
-	const guess = Papa.parse(text, { delimiter, preview: 1, skipEmptyLines: "greedy" }).meta;
 
 	const rows = [];
 	let number = 0;
 	Papa.parse(text, {
-		delimiter: guess.delimiter,
+		delimiter: delimiter ?? separatorOf(text),
 		newline: "\n",
 		step({ data, errors }) {
 			number += 1;
