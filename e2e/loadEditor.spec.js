@@ -117,7 +117,11 @@ test("an edit gives way to a colleague and an arrival, and a cancelled load goes
 	await button(page, "Save").click();
 	await expect(text(page, "NL-9")).toBeVisible();
 	await button(page, "Give to another driver").click();
-	await pick(page, "Driver", "Driver 2");
+	await button(page, "Driver: Choose").press("Enter");
+	await expect(button(page, /^Driver \d/)).toHaveCount(2);
+	await page.keyboard.type("driver 2");
+	await expect(button(page, /^Driver \d/)).toHaveCount(1);
+	await page.keyboard.press("Enter");
 	await button(page, "Assign load").click();
 	await expect(button(page, "Edit")).toBeVisible();
 	const rest = await newestLoad(carrier);

@@ -23,7 +23,8 @@ export const policySchema = z
 	.strictObject({
 		freeMinutes: minutes,
 		ratePerHourCents: cents,
-		incrementMinutes: z.literal(INCREMENTS),
+		// The OpenAPI generator reads only the first value of a literal.
+		incrementMinutes: z.literal(INCREMENTS).meta({ enum: INCREMENTS }),
 		startBasis: z.enum(START_BASES),
 		rounding: z.enum(ROUNDINGS).nullish(),
 		minimumMinutes: minutes.nullish(),

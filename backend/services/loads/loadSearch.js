@@ -1,5 +1,6 @@
 import { Op } from "sequelize";
 import { containing } from "../../models/scope.js";
+import { plainWords } from "../geocode/addressKey.js";
 import { pageOfLoads } from "./loadReader.js";
 
 // Given the ids themselves, PostgreSQL knows a busy driver or customer from a rare one and plans to suit.
@@ -13,7 +14,9 @@ const NAMED_ON_A_LOAD = Object.entries({
 		match: among => `customer_id ${among}`,
 	},
 	facility: {
-		find: "SELECT id FROM facilities WHERE name ILIKE $pattern OR address ILIKE $pattern",
+		// An imported list of stores that no load goes to must not pass for a common word.
+		find: `SELECT id FROM facilities WHERE search_text LIKE $place
+			AND (SELECT true FROM stops WHERE facility_id = facilities.id ORDER BY departed_at LIMIT 1)`,
 		match: among => `id IN (SELECT load_id FROM stops WHERE facility_id ${among})`,
 	},
 });
@@ -29,15 +32,17 @@ const newest = match => `(
 
 // Each way of matching has its own best plan, which one OR over them all would lose. So each finds its own page.
 async function candidateIds(scope, { q, limit, status = null, ids = null, cursor = null }) {
-	const pattern = containing(q)[Op.iLike];
-	const [found] = await scope.wholeCompany.select(FIND_NAMED, { pattern });
+	// A bare number is a load's, and would be lost among street numbers and ZIP codes.
+	const words = /\p{L}/u.test(q) && plainWords(q).join(" ");
+	const sought = { pattern: containing(q)[Op.iLike], place: words ? `%${words}%` : null };
+	const [found] = await scope.wholeCompany.select(FIND_NAMED, sought);
 	const matches = NAMED_ON_A_LOAD.filter(([kind]) => found[kind].length).map(([kind, { find, match }]) =>
 		match(found[kind].length < MOST_IDS ? `= ANY($${kind})` : `IN (${find})`),
 	);
 	const sql = ["reference ILIKE $pattern OR customer_reference ILIKE $pattern", ...matches]
 		.map(newest)
 		.join(" UNION ");
-	const rows = await scope.select(sql, { ...found, pattern, status, ids, cursor, limit });
+	const rows = await scope.select(sql, { ...found, ...sought, status, ids, cursor, limit });
 	return rows.map(row => row.id);
 }
 

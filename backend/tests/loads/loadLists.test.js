@@ -48,7 +48,7 @@ test("search finds a load by any name on it, newest first across pages, for thos
 	assert.deepEqual(await find({ q: "tulsa" }), ["customer", "driver", "number", "PINE-1"]);
 	assert.deepEqual(await find({ q: "o'p" }), ["driver", "PINE-1"]);
 	for (const q of ["%", "_", "$1"]) assert.deepEqual(await find({ q }), ["50%_$1"]);
-	assert.deepEqual(await find({ q: "\\" }), []);
+	for (const q of ["\\", "7411"]) assert.deepEqual(await find({ q }), []);
 });
 
 test("the change feed gives each change once, even one that commits after a later one was read", async () => {

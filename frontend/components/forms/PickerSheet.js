@@ -11,9 +11,15 @@ import { SearchBox } from "./SearchBox";
 export function PickerSheet({ title, path, params, describe, emptyMessage, onPick, onClose, children }) {
 	const [q, setQ] = useState();
 	const query = usePages(path, { ...params, q, limit: 20 });
+
+	// The list may still be that of earlier words.
+	function pickOnlyMatch({ nativeEvent: { text } }) {
+		if (text.trim() === q && !query.isPlaceholderData && query.data?.length === 1) onPick(query.data[0]);
+	}
+
 	return (
 		<Sheet title={title} onClose={onClose}>
-			<SearchBox autoFocus label="Search" onSearch={setQ} />
+			<SearchBox autoFocus label="Search" onSearch={setQ} onSubmitEditing={pickOnlyMatch} />
 			<Loaded query={query} cards={2}>
 				{items =>
 					items.length ? (

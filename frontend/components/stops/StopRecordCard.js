@@ -14,7 +14,7 @@ function StopRecord({ load, stop }) {
 	return (
 		<>
 			<Divider />
-			<Row wrap align="flex-start" style={styles.halves}>
+			<Row wrap align="flex-start" style={{ columnGap: 32 }}>
 				<Stack style={styles.half}>
 					<StopTimeline evidence load={load} stop={stop} />
 				</Stack>
@@ -43,6 +43,5 @@ export const StopRecordCard = ({ load, stop, action, children }) => (
 
 const styles = StyleSheet.create({
 	heading: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
-	halves: { columnGap: 32 },
 	half: { flexGrow: 1, flexShrink: 1, flexBasis: 270 },
 });

@@ -2,7 +2,7 @@ import { formatLocal, fromWallClock, toWallClock } from "@docktally/rules/localT
 import { parseDate } from "@docktally/rules/typedValues";
 import { toMs } from "@docktally/rules/units";
 import { useState } from "react";
-import { Chips } from "../../components/Chips";
+import { FilterChips } from "../../components/FilterChips";
 import { DateField, dateParam } from "../../components/forms/DateField";
 import { dateText } from "../../components/forms/DateInputs";
 import { FormSheet } from "../../components/forms/FormSheet";
@@ -40,7 +40,7 @@ export function PeriodChips({ period, onChange }) {
 	const choose = params => onChange({ days: undefined, first: undefined, last: undefined, ...params });
 	return (
 		<>
-			<Chips
+			<FilterChips
 				label="Period"
 				options={OPTIONS}
 				value={period.days}

@@ -1,7 +1,7 @@
 import { formatCount, formatMinutes, formatMoney } from "@docktally/rules/format";
 import { MAX } from "@docktally/rules/limits";
 import { useState } from "react";
-import { Chips } from "../../components/Chips";
+import { FilterChips } from "../../components/FilterChips";
 import { FactRow } from "../../components/ItemRow";
 import { Row } from "../../components/Layout";
 import { RecordList } from "../../components/lists/RecordList";
@@ -27,7 +27,7 @@ const Totals = ({ totals: { cents, visits, detained, dwellMinutes, minutes } }) 
 			icon="alert-circle-outline"
 			tone="red"
 			value={`${Math.round((100 * detained) / visits)}%`}
-			caption={`Detained, of ${formatCount(visits, "stop")}`}
+			caption={`Of ${formatCount(visits, "stop")} ran over`}
 		/>
 		<StatTile
 			icon="hourglass-outline"
@@ -66,7 +66,7 @@ export function ReportsScreen({ navigation, route: { params = {} } }) {
 	const header = (
 		<>
 			<Row wrap spread>
-				<Chips
+				<FilterChips
 					label="Report by"
 					options={REPORTS}
 					value={by}

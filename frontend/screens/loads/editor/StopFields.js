@@ -1,7 +1,7 @@
 import { STOP_TYPE_LABELS } from "@docktally/rules/labels";
 import { MAX } from "@docktally/rules/limits";
 import { useState } from "react";
-import { useFieldArray, useFormContext, useWatch } from "react-hook-form";
+import { useFieldArray, useFormContext, useFormState, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { Button, IconButton } from "../../../components/Button";
 import { Card } from "../../../components/Card";
@@ -9,6 +9,7 @@ import { optionsOf } from "../../../components/Chips";
 import { FacilityField } from "../../../components/facilities/FacilityField";
 import { ChoiceField } from "../../../components/forms/ChoiceField";
 import { DateTimeField } from "../../../components/forms/DateTimeField";
+import { FieldError } from "../../../components/forms/Field";
 import { Row } from "../../../components/Layout";
 import { UsualWait } from "../../../components/stops/UsualWait";
 import { SectionLabel } from "../../../components/Text";
@@ -80,11 +81,13 @@ function StopCard({ index, count, onSwap, onRemove }) {
 
 export function StopFields() {
 	const { fields, append, swap, remove } = useFieldArray({ name: "stops", keyName: "key" });
+	const { errors } = useFormState({ name: "stops" });
 	return (
 		<>
 			{fields.map(({ key }, index) => (
 				<StopCard key={key} index={index} count={fields.length} onSwap={swap} onRemove={remove} />
 			))}
+			<FieldError error={errors.stops} />
 			{fields.length < MAX.stopsPerLoad && (
 				<Button
 					icon="add"

@@ -23,7 +23,7 @@ export function FirstSteps() {
 		<Card title="Get started">
 			<Step
 				done={hasDriver}
-				screen="Team"
+				screen="Invites"
 				icon="person-add-outline"
 				title="1. Invite a driver"
 				detail="They sign up on their phone with your code."

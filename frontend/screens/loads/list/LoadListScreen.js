@@ -1,8 +1,8 @@
 import { STATUS_LABELS } from "@docktally/rules/labels";
 import { LOAD_STATUSES } from "@docktally/rules/limits";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { Button } from "../../../components/Button";
-import { Chips } from "../../../components/Chips";
+import { FilterChips } from "../../../components/FilterChips";
 import { SearchBox } from "../../../components/forms/SearchBox";
 import { Row } from "../../../components/Layout";
 import { RecordList } from "../../../components/lists/RecordList";
@@ -54,14 +54,12 @@ export function LoadListScreen({ navigation, route: { params } }) {
 					style={styles.search}
 					onSearch={q => q !== filter.q && navigation.setParams({ q })}
 				/>
-				<ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.statuses}>
-					<Chips
-						label="Status"
-						options={STATUSES}
-						value={filter.status}
-						onChange={status => navigation.setParams({ status })}
-					/>
-				</ScrollView>
+				<FilterChips
+					label="Status"
+					options={STATUSES}
+					value={filter.status}
+					onChange={status => navigation.setParams({ status })}
+				/>
 			</Row>
 			<RecordList
 				query={query}
@@ -75,4 +73,4 @@ export function LoadListScreen({ navigation, route: { params } }) {
 	);
 }
 
-const styles = StyleSheet.create({ search: { flexGrow: 1, flexBasis: 240 }, statuses: { flexGrow: 0 } });
+const styles = StyleSheet.create({ search: { flexGrow: 1, flexBasis: 240 } });

@@ -67,7 +67,14 @@ export const LOAD_COLUMNS = [
 	{
 		title: "Customer",
 		flex: 1.5,
-		render: load => <TwoLines title={load.customer?.name} detail={load.customerReference} />,
+		render: load =>
+			load.customer ? (
+				<TwoLines title={load.customer.name} detail={load.customerReference} />
+			) : (
+				<Text variant="small" tone="muted">
+					{load.customerReference ?? "Not set"}
+				</Text>
+			),
 	},
 	{ title: "Stop", flex: 2, render: load => <Whereabouts load={load} /> },
 	{ title: "Status", render: load => <StatusPill status={load.status} /> },

@@ -1,22 +1,10 @@
 import { dotted } from "@docktally/rules/format";
-import { policySentence } from "@docktally/rules/policySentence";
 import { useState } from "react";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { PhoneStatus } from "../../../components/drivers/PhoneStatus";
 import { FactRow, ItemRow } from "../../../components/ItemRow";
 import { BillingSheet } from "../../../components/loads/BillingSheet";
-import { LoadTotal } from "../../../components/stops/LoadTotal";
-import { Text } from "../../../components/Text";
-
-export const TotalCard = ({ load }) => (
-	<Card title="Detention">
-		<LoadTotal load={load} />
-		<Text variant="small" tone="muted">
-			{policySentence(load.policy)}
-		</Text>
-	</Card>
-);
 
 export function LoadFacts({ load }) {
 	const [billing, setBilling] = useState(false);

@@ -7,6 +7,7 @@ import { Banner } from "../../../components/Banner";
 import { Paperwork } from "../../../components/documents/Paperwork";
 import { Columns } from "../../../components/Layout";
 import { LoadedScreen } from "../../../components/LoadedScreen";
+import { DetentionCard } from "../../../components/loads/DetentionCard";
 import { StopNotices } from "../../../components/notices/StopNotices";
 import { StatusPill } from "../../../components/Pill";
 import { Screen } from "../../../components/Screen";
@@ -14,7 +15,7 @@ import { StopRecordCard } from "../../../components/stops/StopRecordCard";
 import { useIsWide } from "../../../hooks/useIsWide";
 import { useLiveLoad } from "../useLiveLoad";
 import { LoadActions } from "./LoadActions";
-import { LoadFacts, TotalCard } from "./LoadFacts";
+import { LoadFacts } from "./LoadFacts";
 
 function Cancellation({ load }) {
 	const navigation = useNavigation();
@@ -38,7 +39,7 @@ function LoadReview({ load, onRefresh }) {
 	const wide = useIsWide();
 	const aside = (
 		<>
-			<TotalCard load={load} />
+			<DetentionCard load={load} />
 			{wide && <LoadFacts load={load} />}
 		</>
 	);
@@ -58,7 +59,11 @@ function LoadReview({ load, onRefresh }) {
 						key={stop.id}
 						load={load}
 						stop={stop}
-						action={<StatusPill status={load.cancelledAt && !stop.departedAt ? load.status : stop.status} />}
+						action={
+							(wide || !stop.arrivedAt) && (
+								<StatusPill status={load.cancelledAt && !stop.departedAt ? load.status : stop.status} />
+							)
+						}
 					>
 						<StopNotices load={load} stop={stop} />
 					</StopRecordCard>
