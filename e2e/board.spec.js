@@ -17,7 +17,7 @@ test("the board follows trucks live, and each need has its action", async ({ car
 	await expect(text(page, "Nothing needs you")).toBeVisible();
 	await inspect(page, "board-empty");
 
-	const { id: customerId } = await dispatcher.post("/customers", {
+	const { id: customerId, email } = await dispatcher.post("/customers", {
 		name: "Northline Logistics",
 		email: newLogin().email,
 		noticesOn: true,
@@ -69,12 +69,20 @@ test("the board follows trucks live, and each need has its action", async ({ car
 	await button(needs, "Remind driver").click();
 	expect((await server.mailbox.next(driver.user.email)).text).toContain("Background location off");
 
+	await server.sql("UPDATE notices SET status = 'failed', sent_at = NULL WHERE load_id = $1", [capped.id]);
+	await page.clock.fastForward("01:00");
+	await button(needs, "Try again").click();
+	await server.mailbox.next(email, 2);
+
 	await step(capped.stops[0], "depart", minutesAgo(0));
 	await expect(rowOf(page, capped)).toBeHidden();
 
 	await expect(needs).toContainText(`${closed.reference} must be claimed by`);
 	await button(needs, "Review claim").click();
 	await expect(page).toHaveURL(/claims\/.+/);
+	await goTo(page, "Board");
+	await button(page, /Sent and unpaid/).click();
+	await expect(page).toHaveURL(/claims\?view=unpaid/);
 });
 
 test("a crowded board fetches only the trucks that change, and keeps its needs one tap away", async ({
@@ -136,4 +144,12 @@ test("a dispatcher adds a customer, and completes one that an import added", asy
 	await button(page, "Save customer").click();
 	await expect(button(page, /Northline Logistics/)).toContainText(/\$75\.00 an hour48 hours.*Notices on/);
 	await inspect(page, "customers");
+
+	await goTo(page, "Board");
+	await button(page, "New load").click();
+	await button(page, "Customer: No customer").click();
+	await button(page, "New customer").click();
+	await fillIn(page, { Name: "Cardinal Freight", "E-mail for claims": "ap@cardinal.example" });
+	await button(page, "Add customer").click();
+	await expect(button(page, "Customer: Cardinal Freight")).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { HOUR } from "@docktally/rules/units";
 import { literal, Op } from "sequelize";
+import { badField } from "../../errors.js";
 import { containing } from "../../models/scope.js";
 import { CLAIMABLE } from "../claims/claimable.js";
 import { announceLoads } from "../loads/loadChanges.js";
@@ -46,6 +47,8 @@ function loadsStillMailed(scope, { id, claimWindowHours }) {
 export async function changeCustomer(scope, id, changes) {
 	const before = await scope.customers.find(id);
 	const turnedOn = changes.noticesOn && !before.noticesOn;
+	if (turnedOn && !before.email && !changes.email)
+		throw badField("email", "Add an address before turning notices on.");
 	if (turnedOn) await requireMail(scope);
 	return scope.transaction(async tx => {
 		const [customer] = await tx.customers.update(

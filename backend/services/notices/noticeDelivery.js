@@ -2,13 +2,12 @@ import { isStillDue } from "@docktally/rules/notices";
 import { MINUTE } from "@docktally/rules/units";
 import { Refusal } from "../../errors.js";
 import { enqueue } from "../../jobs/enqueue.js";
-import { announceLoads } from "../loads/loadChanges.js";
+import { afterLoadChange, announceLoads } from "../loads/loadChanges.js";
 import { findLoad, lockLoad } from "../loads/loadReader.js";
 import { loadThread } from "../loads/loadThread.js";
-import { replyAddress } from "../loads/replyAddress.js";
 import { deliverMail } from "../mailService.js";
-import { reviewMailSoon } from "./mailSchedule.js";
 import { noticeText } from "./noticeText.js";
+import { replyAddress } from "./replyAddress.js";
 
 // The queue waits e^n seconds after the nth try. Four take half a minute, so a failure shows while there is
 // still time to phone. Ten more then cover a mail server that is away for over three hours.
@@ -64,12 +63,12 @@ const showFailure = (scope, load, id, error) =>
 		announceLoads(tx, [load]);
 	});
 
-const withdraw = (scope, load, id) =>
+// What is due next depends on what has gone, and the record may have moved on meanwhile.
+const changeLog = (scope, loadId, change) =>
 	scope.transaction(async tx => {
-		await lockLoad(tx, load.id);
-		await tx.notices.destroy({ id, sentAt: null });
-		await reviewMailSoon(tx, [load]);
-		announceLoads(tx, [load]);
+		await lockLoad(tx, loadId);
+		await change(tx.notices);
+		await afterLoadChange(tx, await findLoad(tx, loadId));
 	});
 
 /** Writes the mail from the record as it stands, so a retry never sends what has stopped being true. */
@@ -77,7 +76,9 @@ export async function sendNotice(scope, { id }, { lastTry }) {
 	const notice = await scope.notices.findOne({ where: { id, sentAt: null } });
 	if (!notice) return;
 	const load = await findLoad(scope, notice.loadId);
-	if (!isStillDue(load, notice, Date.now())) return withdraw(scope, load, id);
+	if (!isStillDue(load, notice, Date.now())) {
+		return changeLog(scope, load.id, notices => notices.destroy({ id, sentAt: null }));
+	}
 
 	const recipient = await recipientsOf(scope, load);
 	try {
@@ -88,6 +89,7 @@ export async function sendNotice(scope, { id }, { lastTry }) {
 	}
 	// A later notice may have taken this one's place while it was on its way.
 	const sent = { status: "sent", sentAt: new Date(), recipient, note: null };
-	await scope.notices.bulkCreate([{ ...notice.get(), ...sent }], { updateOnDuplicate: Object.keys(sent) });
-	announceLoads(scope, [load]);
+	await changeLog(scope, load.id, notices =>
+		notices.bulkCreate([{ ...notice.get(), ...sent }], { updateOnDuplicate: Object.keys(sent) }),
+	);
 }

@@ -82,6 +82,7 @@ test("guessed pins and customers known only by name are counted until they are c
 	await dispatcher.post("/facilities", { ...MAGNOLIA, name: "Somewhere in town", approximate: true });
 	const [first, second] = await addCustomersByName(scopeOf(dispatcher.user), ["Northline", "Blue Heron"]);
 	await dispatcher.patch(`/customers/${first.id}`, NORTHLINE);
+	assert.equal((await dispatcher.send("PATCH", `/customers/${second.id}`, { noticesOn: true })).status, 400);
 
 	const { pinsToPlace, customersToComplete } = await needsOf(dispatcher);
 	assert.deepEqual([pinsToPlace, customersToComplete], [1, 1]);

@@ -18,7 +18,7 @@ export const CallSheet = ({ load, stop, onClose }) => (
 			multiline
 			name="note"
 			label="What was said"
-			hint="Optional. The driver and the claim's packet show it."
+			hint="Optional. It goes on the stop's record, which backs the claim."
 		/>
 		<DateTimeField
 			name="at"

@@ -3,7 +3,7 @@ export async function replyAddress(scope, loadId) {
 	const { dispatcherId } = await scope.loads.find(loadId);
 	const dispatchers = await scope.users.findAll({
 		where: { role: "dispatcher", deactivatedAt: null },
-		order: [["created_at", "ASC"]],
+		order: [["createdAt", "ASC"]],
 	});
 	const dispatcher = dispatchers.find(({ id }) => id === dispatcherId) ?? dispatchers[0];
 	return dispatcher && { name: dispatcher.name, address: dispatcher.email };
