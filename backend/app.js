@@ -3,7 +3,7 @@ import { notFound } from "./errors.js";
 import { answerError } from "./middleware/answerError.js";
 import { logRequest } from "./middleware/logRequest.js";
 import { webApp } from "./middleware/webApp.js";
-import { mountRoutes } from "./routes/index.js";
+import { mountRoutes, routes } from "./routes/index.js";
 
 function keepPrivate(req, res, next) {
 	res.setHeader("Cache-Control", "no-store");
@@ -13,6 +13,7 @@ function keepPrivate(req, res, next) {
 
 export function createApp({ TRUST_PROXY }) {
 	const app = express().disable("x-powered-by").disable("etag").set("trust proxy", TRUST_PROXY);
+	app.locals.routes = routes;
 	app.use("/app", webApp);
 	app.use(logRequest, keepPrivate);
 	mountRoutes(app);

@@ -22,6 +22,9 @@ CREATE TABLE users (
 	CHECK (deactivated_at IS NOT NULL OR (email IS NOT NULL AND password_hash IS NOT NULL))
 );
 CREATE INDEX ON users (company_id, name, id);
+CREATE INDEX ON users (company_id, name, id) WHERE deactivated_at IS NOT NULL;
+CREATE INDEX ON users (company_id, name, id) WHERE role = 'dispatcher';
+CREATE INDEX ON users USING gin (name gin_trgm_ops, email gin_trgm_ops);
 CREATE INDEX ON users (push_token) WHERE push_token IS NOT NULL;
 
 CREATE TABLE sessions (

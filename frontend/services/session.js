@@ -1,7 +1,6 @@
 import { sessionStore } from "../stores/sessionStore";
 import { signOutStore } from "../stores/signOutStore";
 import { api } from "./api";
-import { runDuties } from "./driver/duties";
 
 async function reportSignOut(token) {
 	try {
@@ -29,9 +28,5 @@ export async function requestSession(path, values) {
 }
 
 /** Keeps the profile as the server sent it, unless its owner has signed out meanwhile. */
-export async function keepProfile(user) {
-	const { user: before } = sessionStore.getState();
-	if (before?.id !== user.id) return;
-	await sessionStore.update({ user });
-	if (user.remindersOn !== before.remindersOn) await runDuties();
-}
+export const keepProfile = user =>
+	sessionStore.update(session => (session.user?.id === user.id ? { user } : session));

@@ -11,8 +11,8 @@ const RESET_MAILS = {
 };
 
 export const passwordGuesses = (email, address) => [
-	{ ...PASSWORDS, key: ["password", address, email], most: 20 },
 	{ ...PASSWORDS, key: ["password", address], most: 1000 },
+	{ ...PASSWORDS, key: ["password", address, email], most: 20 },
 ];
 
 /** Only someone who holds one of the user's sessions can spend this. */
@@ -23,13 +23,13 @@ export const currentPasswordGuesses = userId => [
 export const inviteGuesses = address => [{ ...CODES, key: ["invite", address], most: 300 }];
 
 export const resetGuesses = (email, address) => [
-	{ ...CODES, key: ["reset", address, email], most: 5 },
 	{ ...CODES, key: ["reset", address], most: 300 },
+	{ ...CODES, key: ["reset", address, email], most: 5 },
 ];
 
 export const resetMails = (email, address) => [
-	{ ...RESET_MAILS, key: ["resetMailTo", email], most: 5 },
 	{ ...RESET_MAILS, key: ["resetMail", address], most: 100 },
+	{ ...RESET_MAILS, key: ["resetMailTo", email], most: 5 },
 ];
 
 export const signUps = address => [

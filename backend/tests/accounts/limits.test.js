@@ -8,6 +8,7 @@ import { readSettings } from "../../config/settings.js";
 import { apiClient } from "../support/apiClient.js";
 import { newCarrier, newLogin } from "../support/carrier.js";
 import { eventually } from "../support/eventually.js";
+import { listen } from "../support/listen.js";
 import { startMailbox } from "../support/mailbox.js";
 import { mailedResetCode } from "../support/resetCode.js";
 import { serverProcess } from "../support/serverProcess.js";
@@ -95,6 +96,7 @@ test("with no mail server, the operator resets a password", async t => {
 	assert.equal(asked.status, 503);
 	assert.match(asked.body.message, /operator/);
 
+	const { socket } = await listen(t, driver);
 	const script = join(import.meta.dirname, "../../cli/resetPassword.js");
 	const options = { env: { ...process.env, DATABASE_URL }, cwd: tmpdir() };
 	const { stdout } = await promisify(execFile)(process.execPath, [script, email.toUpperCase()], options);
@@ -104,6 +106,7 @@ test("with no mail server, the operator resets a password", async t => {
 	});
 	assert.equal(user.id, driver.user.id);
 	assert.equal((await driver.send("GET", "/me")).status, 401);
+	await eventually(() => socket.disconnected);
 });
 
 test("the fullest log holds no token, password or code", async () => {

@@ -1,8 +1,7 @@
 import { useState } from "react";
 import { Button } from "../../components/Button";
-import { CodeField, NewPasswordField } from "../../components/forms/SecretFields";
+import { CodeField, NewPasswordField, OwnEmailField } from "../../components/forms/AccountFields";
 import { SubmitBar } from "../../components/forms/SubmitBar";
-import { EmailField } from "../../components/forms/TextField";
 import { useApiForm } from "../../hooks/useApiForm";
 import { api } from "../../services/api";
 import { requestSession } from "../../services/session";
@@ -41,7 +40,7 @@ export function ResetPasswordScreen({ navigation }) {
 			subtitle={subtitle}
 			footer={<Button kind="link" label="Back to sign in" onPress={() => navigation.popTo("SignIn")} />}
 		>
-			<EmailField name="email" label="E-mail" icon="mail-outline" autoComplete="email" />
+			<OwnEmailField />
 			{hasCode && <CodeField name="code" label="Code" />}
 			{hasCode && <NewPasswordField />}
 			<SubmitBar label={submitLabel} />

@@ -1,7 +1,6 @@
 import { Button } from "../../components/Button";
-import { CurrentPasswordField } from "../../components/forms/SecretFields";
+import { CurrentPasswordField, OwnEmailField } from "../../components/forms/AccountFields";
 import { SubmitBar } from "../../components/forms/SubmitBar";
-import { EmailField } from "../../components/forms/TextField";
 import { useApiForm } from "../../hooks/useApiForm";
 import { requestSession } from "../../services/session";
 import { sessionStore } from "../../stores/sessionStore";
@@ -20,7 +19,7 @@ export function SignInScreen({ navigation, subtitle = "Welcome back." }) {
 			subtitle={subtitle}
 			footer={<Button label="Create an account" onPress={() => navigation.navigate("SignUp")} />}
 		>
-			<EmailField name="email" label="E-mail" icon="mail-outline" autoComplete="email" />
+			<OwnEmailField />
 			<CurrentPasswordField name="password" label="Password" />
 			<SubmitBar label="Sign in" />
 			<Button

@@ -2,9 +2,14 @@ import { useWatch } from "react-hook-form";
 import { Button } from "../../components/Button";
 import { optionsOf } from "../../components/Chips";
 import { ChoiceField } from "../../components/forms/ChoiceField";
-import { CodeField, NewPasswordField } from "../../components/forms/SecretFields";
+import {
+	CodeField,
+	NewPasswordField,
+	OwnEmailField,
+	OwnNameField,
+} from "../../components/forms/AccountFields";
 import { SubmitBar } from "../../components/forms/SubmitBar";
-import { EmailField, TextField } from "../../components/forms/TextField";
+import { TextField } from "../../components/forms/TextField";
 import { useApiForm } from "../../hooks/useApiForm";
 import { requestSession } from "../../services/session";
 import { sessionStore } from "../../stores/sessionStore";
@@ -53,14 +58,8 @@ export function SignUpScreen({ navigation, route }) {
 		>
 			<ChoiceField name="wayIn" label="Company" options={WAYS_IN} />
 			<CompanyField />
-			<TextField
-				name="name"
-				label="Your name"
-				icon="person-outline"
-				autoComplete="name"
-				autoCapitalize="words"
-			/>
-			<EmailField name="email" label="E-mail" icon="mail-outline" autoComplete="email" />
+			<OwnNameField />
+			<OwnEmailField />
 			<NewPasswordField label="Password" />
 			<SubmitBar label="Sign up" />
 		</AuthFrame>

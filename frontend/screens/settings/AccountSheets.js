@@ -1,7 +1,11 @@
 import { useWatch } from "react-hook-form";
 import { FormSheet } from "../../components/forms/FormSheet";
-import { CurrentPasswordField, NewPasswordField } from "../../components/forms/SecretFields";
-import { EmailField, TextField } from "../../components/forms/TextField";
+import {
+	CurrentPasswordField,
+	NewPasswordField,
+	OwnEmailField,
+	OwnNameField,
+} from "../../components/forms/AccountFields";
 import { Text } from "../../components/Text";
 import { api } from "../../services/api";
 import { keepProfile } from "../../services/session";
@@ -20,14 +24,8 @@ export const ProfileSheet = ({ user: { name, email }, onClose }) => (
 		onSaved={keepProfile}
 		onClose={onClose}
 	>
-		<TextField
-			name="name"
-			label="Your name"
-			icon="person-outline"
-			autoComplete="name"
-			autoCapitalize="words"
-		/>
-		<EmailField name="email" label="E-mail" icon="mail-outline" autoComplete="email" />
+		<OwnNameField />
+		<OwnEmailField />
 		<PasswordForNewEmail email={email} />
 	</FormSheet>
 );

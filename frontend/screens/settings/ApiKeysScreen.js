@@ -1,7 +1,7 @@
 import { dotted } from "@docktally/rules/format";
 import { formatLocal } from "@docktally/rules/localTime";
 import { useState } from "react";
-import { Button, IconButton } from "../../components/Button";
+import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { FormSheet } from "../../components/forms/FormSheet";
 import { TextField } from "../../components/forms/TextField";
@@ -10,11 +10,11 @@ import { Row } from "../../components/Layout";
 import { RecordList } from "../../components/lists/RecordList";
 import { Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
-import { useAction } from "../../hooks/useAction";
 import { usePages } from "../../hooks/useApi";
 import { useCopy } from "../../hooks/useCopy";
 import { api } from "../../services/api";
 import { device } from "../../services/device";
+import { RevokeButton } from "./RevokeButton";
 
 const EMPTY = {
 	icon: "key-outline",
@@ -24,24 +24,14 @@ const EMPTY = {
 };
 
 function Key({ apiKey: { id, name, ending, lastUsedAt } }) {
-	const revoke = useAction(() => api.delete(`/keys/${id}`), {
-		question: {
-			title: `Revoke ${name}?`,
-			message: "Whatever uses this key stops working at once.",
-			yes: "Revoke",
-			danger: true,
-		},
-		success: "Key revoked",
-	});
 	const use = lastUsedAt ? `Used ${formatLocal(lastUsedAt, undefined, "date")}` : "Never used";
 	return (
 		<ItemRow icon="key-outline" tone="green" title={name} detail={dotted(`Ends in ${ending}`, use)}>
-			<IconButton
-				icon="trash-outline"
-				tone="red"
-				label={`Revoke ${name}`}
-				disabled={revoke.busy}
-				onPress={revoke.run}
+			<RevokeButton
+				path={`/keys/${id}`}
+				name={name}
+				consequence="Whatever uses this key stops working at once."
+				success="Key revoked"
 			/>
 		</ItemRow>
 	);

@@ -1,7 +1,7 @@
 import { Banner } from "../../components/Banner";
 import { Card } from "../../components/Card";
 import { Form } from "../../components/forms/Form";
-import { CurrentPasswordField } from "../../components/forms/SecretFields";
+import { CurrentPasswordField } from "../../components/forms/AccountFields";
 import { SubmitBar } from "../../components/forms/SubmitBar";
 import { ItemRow } from "../../components/ItemRow";
 import { Screen } from "../../components/Screen";

@@ -1,7 +1,7 @@
 import { ROLE_LABELS } from "@docktally/rules/labels";
 import { formatLocal } from "@docktally/rules/localTime";
 import { Share } from "react-native";
-import { Button, IconButton } from "../../components/Button";
+import { Button } from "../../components/Button";
 import { Row, Stack } from "../../components/Layout";
 import { RecordList } from "../../components/lists/RecordList";
 import { Pill } from "../../components/Pill";
@@ -12,6 +12,7 @@ import { usePages } from "../../hooks/useApi";
 import { useCopy } from "../../hooks/useCopy";
 import { api } from "../../services/api";
 import { device } from "../../services/device";
+import { RevokeButton } from "./RevokeButton";
 
 const EMPTY = {
 	icon: "person-add-outline",
@@ -28,15 +29,6 @@ const invitation = ({ role, code }) =>
 function Invite({ invite }) {
 	const { id, code, role, expiresAt } = invite;
 	const copy = useCopy();
-	const revoke = useAction(() => api.delete(`/invites/${id}`), {
-		question: {
-			title: `Revoke ${code}?`,
-			message: "Nobody will be able to join with it.",
-			yes: "Revoke",
-			danger: true,
-		},
-		success: "Invite revoked",
-	});
 
 	// Many desktop browsers have no share sheet. An AbortError is a sheet that the user closed.
 	const share = message =>
@@ -60,12 +52,11 @@ function Invite({ invite }) {
 			<Row wrap gap={8}>
 				<Button grow icon="share-outline" label="Share" onPress={() => share(invitation(invite))} />
 				<Button grow icon="copy-outline" label="Copy" onPress={() => copy(code, "Code copied")} />
-				<IconButton
-					icon="trash-outline"
-					tone="red"
-					label={`Revoke ${code}`}
-					disabled={revoke.busy}
-					onPress={revoke.run}
+				<RevokeButton
+					path={`/invites/${id}`}
+					name={code}
+					consequence="Nobody will be able to join with it."
+					success="Invite revoked"
 				/>
 			</Row>
 		</>

@@ -30,7 +30,7 @@ const LEFT_TO_DO = {
 };
 
 function AccessButton({ member: { id, name, role, deactivatedAt } }) {
-	const deactivate = useAction(() => api.post(`/users/${id}/deactivate`), {
+	const deactivate = useAction(userId => api.post(`/users/${userId}/deactivate`), {
 		question: {
 			title: `Deactivate ${name}?`,
 			message: `They are signed out at once, and their records stay. ${LEFT_TO_DO[role]}`,
@@ -39,12 +39,13 @@ function AccessButton({ member: { id, name, role, deactivatedAt } }) {
 		},
 		success: `${name} is deactivated`,
 	});
-	const reactivate = useAction(() => api.post(`/users/${id}/reactivate`), {
+	const reactivate = useAction(userId => api.post(`/users/${userId}/reactivate`), {
 		success: `${name} can sign in again`,
 	});
 	const [label, { run, busy }] = deactivatedAt ? ["Reactivate", reactivate] : ["Deactivate", deactivate];
 	if (useUser().id === id) return <Text tone="muted">You</Text>;
-	return <Button label={label} aria-label={`${label} ${name}`} busy={busy} onPress={run} />;
+	// The id is fixed at the press, since the list may give this row to another member while the question is open.
+	return <Button label={label} aria-label={`${label} ${name}`} busy={busy} onPress={() => run(id)} />;
 }
 
 const renderPerson = ({ name, email }) => (

@@ -1,5 +1,13 @@
 import { PASSWORD_LENGTH } from "@docktally/rules/limits";
-import { PasswordField, TextField } from "./TextField";
+import { EmailField, PasswordField, TextField } from "./TextField";
+
+export const OwnNameField = () => (
+	<TextField name="name" label="Your name" icon="person-outline" autoComplete="name" autoCapitalize="words" />
+);
+
+export const OwnEmailField = () => (
+	<EmailField name="email" label="E-mail" icon="mail-outline" autoComplete="email" />
+);
 
 export const NewPasswordField = props => (
 	<PasswordField
