@@ -2,10 +2,11 @@ import assert from "node:assert/strict";
 import { beforeEach, test } from "node:test";
 import { scopeOf } from "../../models/scope.js";
 import { deliverMail, requireMail } from "../../services/mailService.js";
+import { apiClient } from "../support/apiClient.js";
 import { signUp } from "../support/carrier.js";
 import { testServer } from "../support/testServer.js";
 
-const { url, sql, mailbox } = await testServer({ MAILS_PER_DAY: "2" });
+const { url, sql, mailbox } = await testServer({ MAILS_PER_DAY: "2", REQUESTS_PER_MINUTE: "3" });
 
 beforeEach(() => sql("DELETE FROM allowances"));
 
@@ -47,4 +48,12 @@ test("new companies share one allowance, and a settled fleet has its own, which 
 	const { user, send } = companies.at(-1);
 	await sql("UPDATE users SET created_at = now() - interval '8 days' WHERE id = $1", [user.id]);
 	assert.equal(await send(25), 22);
+});
+
+test("each user and each key has its own requests a minute", async () => {
+	const founder = await signUp(url, { name: "Founder", companyName: "Busy Haul" });
+	const system = apiClient(url, (await founder.post("/keys", { name: "TMS" })).token);
+	const answers = await Promise.all(Array.from({ length: 4 }, () => system.send("GET", "/loads")));
+	assert.deepEqual(answers.map(answer => answer.status).sort(), [200, 200, 200, 429]);
+	assert.equal((await founder.send("GET", "/loads")).status, 200);
 });
