@@ -1,12 +1,17 @@
 // Runs the phone's tracker over a file of tracks, one to a line. See docs/tracking.md.
 import { open } from "node:fs/promises";
+import { parseArgs } from "node:util";
 import { RADIUS_M } from "@docktally/rules/limits";
 import { NO_TRACK, observe, present } from "@docktally/rules/tracker/track";
-import { toIso, toMs } from "@docktally/rules/units";
+import { MINUTE, toIso, toMs } from "@docktally/rules/units";
+import { thinTrack } from "./thinTrack.js";
+
+const { values, positionals } = parseArgs({ allowPositionals: true, options: { thin: { type: "string" } } });
 
 function replay({ id, facility, fixes }) {
-	const watches = [{ key: "stop", fence: { radiusM: RADIUS_M.default, ...facility }, from: 1 }];
-	const batch = fixes.map(fix => ({ ...fix, at: toMs(fix.at) }));
+	const watches = [{ key: "stop", stop: { id }, fence: { radiusM: RADIUS_M.default, ...facility }, from: 1 }];
+	const all = fixes.map(fix => ({ ...fix, at: toMs(fix.at) }));
+	const batch = values.thin ? thinTrack(all, watches[0], values.thin * MINUTE) : all;
 	// A file does not say when each fix reached the phone, so they come as one late batch.
 	const track = observe(NO_TRACK, batch, watches, Infinity);
 	const { entry, stayed, exit, gone } = present(track, watches).visits.stop;
@@ -18,7 +23,7 @@ function fail(message) {
 	process.exit(1);
 }
 
-const path = process.argv[2] ?? fail("Usage: npm run replay -- FILE");
+const path = positionals[0] ?? fail("Usage: npm run replay -- FILE [--thin MINUTES_LATE]");
 const file = await open(path).catch(error => fail(error.message));
 let number = 0;
 for await (const line of file.readLines()) {

@@ -3,7 +3,7 @@ import { MAGNOLIA, minutesAgo } from "../backend/tests/support/carrier.js";
 import { button, heading, text } from "./support/controls.js";
 import { expect, returningUser, test } from "./support/fixtures.js";
 import { inspect } from "./support/inspect.js";
-import { driveTo, inTruck, stayFor } from "./support/truck.js";
+import { clockOf, driveTo, inTruck, stayFor } from "./support/truck.js";
 
 const stopPath = ({ id, stops }) => `loads/${id}/stops/${stops[0].id}`;
 const step = (page, label) => page.getByRole("listitem").filter({ hasText: label });
@@ -11,7 +11,6 @@ const stored = ({ dispatcher }, { id }) => dispatcher.get(`/loads/${id}`);
 const firstStop = async (carrier, load) => (await stored(carrier, load)).stops[0];
 const expectStop = (carrier, load, fields) =>
 	expect.poll(() => firstStop(carrier, load)).toMatchObject(fields);
-const clock = page => page.evaluate(() => Date.now());
 
 async function loadAfter(carrier, ...kinds) {
 	const load = await carrier.assign();
@@ -73,9 +72,9 @@ test("Acceptance check 7: Departure debounce", async ({ carrier, open }) => {
 	await stayFor(page, 5);
 	expect((await firstStop(carrier, load)).status).toBe("atDoor");
 
-	const before = await clock(page);
+	const before = await clockOf(page);
 	await driveTo(page, MAGNOLIA, 900);
-	const after = await clock(page);
+	const after = await clockOf(page);
 	await stayFor(page, 4);
 	await expect(step(page, "Departed")).toContainText("GPS");
 	const departedAt = toMs((await firstStop(carrier, load)).departedAt);

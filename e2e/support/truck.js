@@ -1,4 +1,4 @@
-import { MINUTE } from "@docktally/rules/units";
+import { MINUTE, toMs } from "@docktally/rules/units";
 import { expect } from "./fixtures.js";
 
 const METERS_PER_DEGREE = 111_195;
@@ -41,9 +41,12 @@ export async function driveTo(page, place, meters) {
 	await lastReading(page, "latitude").toBe(position.latitude);
 }
 
+export const clockOf = page => page.evaluate(() => Date.now());
+
 /** Winds the clock on, and waits until the app has looked again. */
-export async function stayFor(page, minutes) {
-	const until = (await page.evaluate(() => Date.now())) + minutes * MINUTE;
-	await page.clock.fastForward(minutes * MINUTE);
-	await lastReading(page, "at").toBeGreaterThanOrEqual(until);
+export async function stayUntil(page, time) {
+	await page.clock.fastForward(toMs(time) - (await clockOf(page)));
+	await lastReading(page, "at").toBeGreaterThanOrEqual(toMs(time));
 }
+
+export const stayFor = async (page, minutes) => stayUntil(page, (await clockOf(page)) + minutes * MINUTE);

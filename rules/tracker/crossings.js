@@ -19,13 +19,13 @@ export function entryAt(fix, { cue, outsideAt }) {
 }
 
 /** Dates an exit at its first fix. For a truck long gone, at the system's Exit or the last sign of it. */
-export function exitAt(fix, { cue, lastInside }, { fence, lastStepAt }) {
+export function exitAt(fix, { cue, stay }, { fence, lastStepAt }) {
 	const beyondM = metersBetween(fix, fence) - fence.radiusM;
 	if (beyondM + fence.radiusM <= FAR_M) return { at: fix.at, fix, estimated: false };
 	// Every launch replays an Exit, so one counts only if the truck could have come from the fence since.
 	if (cue && !cue.inside && beyondM <= (TOP_SPEED_MPS * (fix.at - cue.at)) / SECOND)
 		return { at: cue.at, fix, estimated: false };
-	const lastSignAt = Math.max(lastInside?.at ?? 0, lastStepAt ?? 0);
+	const lastSignAt = Math.max(stay?.last.at ?? 0, lastStepAt ?? 0);
 	if (fix.at - lastSignAt < SILENCE_MS) return { at: fix.at, fix, estimated: false };
-	return { at: lastSignAt, fix: lastInside ?? fix, estimated: true };
+	return { at: lastSignAt, fix: stay?.last ?? fix, estimated: true };
 }

@@ -9,13 +9,14 @@ const USUAL_ERROR_M = 20;
 /** 100 mph, which no truck keeps up. */
 export const TOP_SPEED_MPS = 45;
 
-const radians = degrees => (degrees * Math.PI) / 180;
-const haversine = degrees => Math.sin(radians(degrees) / 2) ** 2;
+const { asin, cos, min, PI, sin, sqrt } = Math;
+const radians = degrees => (degrees * PI) / 180;
+const haversine = degrees => sin(radians(degrees) / 2) ** 2;
 
 export function metersBetween(one, other) {
-	const narrowing = Math.cos(radians(one.lat)) * Math.cos(radians(other.lat));
+	const narrowing = cos(radians(one.lat)) * cos(radians(other.lat));
 	const chord = haversine(one.lat - other.lat) + narrowing * haversine(one.lon - other.lon);
-	return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(chord)));
+	return 2 * EARTH_RADIUS_M * asin(min(1, sqrt(chord)));
 }
 
 export const errorOf = ({ accuracyM }) => (accuracyM > 0 ? accuracyM : USUAL_ERROR_M);
@@ -32,6 +33,6 @@ export const isUsable = fix => isPosition(fix) && errorOf(fix) <= ROUGHEST_M;
 /** All that the server ever learns of a fix. */
 export const evidenceOf = (fix, pin) => ({
 	distanceM: Math.round(metersBetween(fix, pin)),
-	accuracyM: fix.accuracyM > 0 ? Math.round(Math.min(fix.accuracyM, EARTH_RADIUS_M)) : null,
+	accuracyM: fix.accuracyM > 0 ? Math.round(min(fix.accuracyM, EARTH_RADIUS_M)) : null,
 	mocked: Boolean(fix.mocked),
 });

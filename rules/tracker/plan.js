@@ -1,6 +1,6 @@
 import { MINUTE } from "../units.js";
 import { metersBetween } from "./fixes.js";
-import { fenceIn, present } from "./track.js";
+import { fenceIn } from "./track.js";
 
 // A crossing settles in three minutes. One that has not by now is not helped by more fixes.
 const SETTLING_MS = 5 * MINUTE;
@@ -10,22 +10,19 @@ const NEAR_M = 25_000;
 const MOST_FENCES = 20;
 
 const unsettledSince = ({ entry, stayed, exit, cue }) => [
-	exit ? stayed && exit.firstFix.at : !stayed && entry?.fix.at,
+	exit ? stayed && exit.first.at : !stayed && entry?.fix.at,
 	cue && cue.inside !== Boolean(entry) && cue.at,
 ];
 
-const dueAt = ({ arrivedAt, appointmentAt }) => (arrivedAt ? 0 : (appointmentAt ?? 1));
-
 /** What to ask of the phone: its `fences`, and a `pace` of fixes that is "settling", "near", "far" or null. */
-export function trackingPlan(track, watches, now) {
+export function trackingPlan(state, watches, now) {
 	if (!watches.length) return { fences: [], pace: null };
-	const { trail, visits } = present(track, watches);
+	const { trail, visits } = state;
 	const fences = watches
-		.filter(watch => fenceIn(track, watch))
-		.sort((one, other) => dueAt(one) - dueAt(other))
+		.filter(watch => fenceIn(state, watch))
 		.slice(0, MOST_FENCES)
-		.map(watch => ({ stopId: watch.stop.id, ...fenceIn(track, watch) }));
-	const unplaced = watches.filter(watch => !fenceIn(track, watch)).map(watch => watch.arrivedAt);
+		.map(watch => ({ stopId: watch.stop.id, ...fenceIn(state, watch) }));
+	const unplaced = watches.filter(watch => !fenceIn(state, watch)).map(watch => watch.arrivedAt);
 	const doubts = [trail.doubted[0]?.at, ...unplaced, ...Object.values(visits).flatMap(unsettledSince)];
 	if (doubts.some(at => at && now - at < SETTLING_MS)) return { fences, pace: "settling" };
 	const isFar = ({ fence, arrivedAt }) =>

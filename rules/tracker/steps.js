@@ -1,6 +1,6 @@
 import { toIso } from "../units.js";
 import { evidenceOf } from "./fixes.js";
-import { likelyVisits, present } from "./track.js";
+import { likelyVisits } from "./track.js";
 
 const stepAt = ({ at, fix, estimated }, kind, stop) => ({
 	stopId: stop.id,
@@ -18,15 +18,14 @@ function dueAt(stop, { entry, stayed, exit, gone, wentToWait }) {
 }
 
 /** The next step that the track proves and the loads lack. It stays due until recorded, so no kill loses it. */
-export function dueStep(track, watches) {
-	const { visits } = present(track, watches);
+export function dueStep({ visits }, watches) {
 	return watches.map(({ key, stop }) => dueAt(stop, visits[key])).find(Boolean);
 }
 
 /** Arrivals that the phone shows, but holds back until the truck has evidently stopped. */
-export function heldArrivals(track, watches) {
+export function heldArrivals(state, watches) {
 	const awaited = watches.filter(({ stop }) => stop.status === "pending");
-	const visits = likelyVisits(track, awaited);
+	const visits = likelyVisits(state, awaited);
 	return awaited
 		.filter(({ key }) => visits[key].entry && !visits[key].exit)
 		.map(({ key, stop }) => stepAt(visits[key].entry, "arrive", stop));

@@ -76,11 +76,9 @@ export function observe(before, sightings, watches, now) {
 	};
 }
 
-/** Where things stand after every sighting so far: `{trail, visits}`. */
-export const present = (track, watches) => fold(track, track.recent, watches);
+/** The track with its `trail` and `visits` brought up to the last sighting. Steps and plans are read from this. */
+export const present = (track, watches) => ({ ...track, ...fold(track, track.recent, watches), recent: [] });
 
 /** The visits as they will stand if a jump that is still in doubt proves real. */
-export function likelyVisits(track, watches) {
-	const { trail, visits } = present(track, watches);
-	return byWatch(watches, watch => visitThrough(track, watch, visits[watch.key], trail.doubted));
-}
+export const likelyVisits = (state, watches) =>
+	byWatch(watches, watch => visitThrough(state, watch, state.visits[watch.key], state.trail.doubted));

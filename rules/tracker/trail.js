@@ -9,18 +9,18 @@ const BEARS_OUT = [
 	{ fixes: 7, ms: 15 * SECOND },
 	{ fixes: 2, ms: 3 * MINUTE },
 ];
-// After a longer silence, a fix somewhere else says nothing about the one before it.
-const UNBROKEN_MS = 3 * MINUTE;
+// A jump that ends within this share of its length from the truck's previous place is a jump back.
+const BACK_WITHIN = 1 / 4;
 
-const isSamePlace = (one, other) => Boolean(one) && metersBetween(one, other) <= DRIFT_M;
+export const isSamePlace = (one, other) => Boolean(one) && metersBetween(one, other) <= DRIFT_M;
 
-const couldReach = (from, to) =>
+export const couldReach = (from, to) =>
 	metersBetween(from, to) - errorOf(from) - errorOf(to) <= (TOP_SPEED_MPS * (to.at - from.at)) / SECOND;
 
 function backsJump({ last, doubted }, fix) {
 	const jump = doubted.at(-1);
 	if (!jump || !couldReach(jump, fix) || metersBetween(jump, fix) >= metersBetween(last, fix)) return false;
-	return fix.at - jump.at < UNBROKEN_MS || isSamePlace(jump, fix) || !couldReach(last, fix);
+	return metersBetween(jump, fix) <= errorOf(jump) + errorOf(fix) || !couldReach(last, fix);
 }
 
 function believe({ last, place, cameFrom }, fixes) {
@@ -50,5 +50,6 @@ export function weighFix(trail, fix) {
 		return isReal ? believe(trail, run) : doubt(trail, run);
 	}
 	// A jump straight back shows that the move before it was the fault.
-	return couldReach(last, fix) || isSamePlace(cameFrom, fix) ? believe(trail, [fix]) : doubt(trail, [fix]);
+	const isBack = cameFrom && metersBetween(cameFrom, fix) < metersBetween(last, fix) * BACK_WITHIN;
+	return couldReach(last, fix) || isBack ? believe(trail, [fix]) : doubt(trail, [fix]);
 }

@@ -1,73 +1,67 @@
-import { HOUR, MINUTE, SECOND } from "../units.js";
 import { entryAt, exitAt } from "./crossings.js";
 import { metersBetween } from "./fixes.js";
 import { sideOf } from "./side.js";
-import { DRIFT_M } from "./trail.js";
+import { hasStopped, isEarly, SETTLED_MS, stayAfter } from "./stay.js";
+import { couldReach, DRIFT_M, isSamePlace } from "./trail.js";
 
-// Longer than a red light, and than a receiver's usual lapse.
-const SETTLED_MS = 3 * MINUTE;
-// No public road runs this near a dock, so a short stand here is a visit.
-const STAND = { nearPinM: 75, ms: 15 * SECOND, withinM: 10, underMps: 1.5 };
-// A truck that appears at the pin, unseen on its way in, may be a burst of bad fixes.
-const FIXES_TO_APPEAR = 6;
-// Crossing a large fence takes minutes, but at more than a yard's speed.
-const YARD_SPEED_MPS = 4;
-// A truck this early is often turned away at the gate, which takes less than this stay.
-const EARLY = { ms: 2 * HOUR, stayMs: 20 * MINUTE };
 // One misplaced Wi-Fi hotspot gives the same wrong place twice. A truck that left keeps going.
 const FIXES_TO_STAY_AWAY = 3;
-
-const isEarly = (at, { appointmentAt }) => appointmentAt - at > EARLY.ms;
-
-function hasStopped({ entry, insideMs, insideFixes, stand }, fix, watch) {
-	if (isEarly(entry.at, watch)) return insideMs >= EARLY.stayMs;
-	const isSlow = metersBetween(entry.fix, fix) <= (YARD_SPEED_MPS * insideMs) / SECOND;
-	if (insideMs >= SETTLED_MS && isSlow) return true;
-	const isNearPin = position => metersBetween(position, watch.fence) <= STAND.nearPinM;
-	const isReal = !isNearPin(entry.fix) || insideFixes >= FIXES_TO_APPEAR;
-	return isNearPin(fix) && isReal && fix.at - stand.at >= STAND.ms;
-}
 
 const forget = ({ outsideAt, cue, wentToWait }) => ({ outsideAt, cue, wentToWait });
 
 const isThere = (visit, fix, watch) => visit.stayed || (!visit.wentToWait && fix.at >= watch.seenOnSiteAt);
 
+const isFurther = (fix, earlier, { fence }) =>
+	metersBetween(fix, fence) > metersBetween(earlier, fence) + DRIFT_M;
+
+/** Whether the truck leapt out and is back too fast, or exactly where it stood, and so never left. */
+function neverLeft({ entry, stay, exit: { first, last } }, fix) {
+	const leapt = metersBetween(stay.last, first) > 2 * DRIFT_M && isSamePlace(first, last);
+	return !couldReach(last, fix) || (leapt && !entry.estimated && isSamePlace(stay.last, fix));
+}
+
 function inside(before, fix, watch) {
 	const wasThere = isThere(before, fix, watch);
-	const visit = !wasThere && fix.at - before.exit?.firstFix.at >= SETTLED_MS ? forget(before) : before;
+	const wasOut = before.exit && before.stay && !neverLeft(before, fix);
+	const wasPassing = wasOut && !wasThere && (!before.stay.ms || fix.at - before.exit.first.at >= SETTLED_MS);
+	const visit = wasPassing ? forget(before) : before;
 	const isHereForAnother = isEarly(fix.at, watch) && watch.sharedUntil > (visit.outsideAt ?? 0);
 	if (isHereForAnother && !visit.entry) return visit;
 
-	const { lastInside, exit, stand, insideMs = 0, insideFixes = 0 } = visit;
-	const stands = stand && metersBetween(stand, fix) <= STAND.withinM && !(fix.speedMps > STAND.underMps);
 	const next = {
 		...visit,
 		entry: visit.entry ?? entryAt(fix, visit),
+		stay: stayAfter(visit.stay, fix, watch, !wasOut),
 		exit: undefined,
-		lastInside: fix,
-		insideMs: insideMs + (lastInside && !exit ? fix.at - lastInside.at : 0),
-		insideFixes: insideFixes + 1,
-		stand: stands ? stand : fix,
+		brokenExit: visit.exit,
 	};
-	const wasTapped = !visit.wentToWait && fix.at >= watch.arrivedAt;
-	if (!wasThere && !wasTapped && !hasStopped(next, fix, watch)) return next;
-	const parksHere =
-		(!visit.parked || fix.stillMs >= SETTLED_MS) && metersBetween(fix, watch.fence) <= watch.fence.radiusM;
+	// A tap vouches for the stay, unless the truck has been seen outside since.
+	const wasTapped = fix.at >= watch.arrivedAt && !(visit.outsideAt >= watch.arrivedAt);
+	if (!wasThere && !wasTapped && !hasStopped(next, watch)) return next;
+	const isSettled = !visit.parked || fix.stillMs >= SETTLED_MS;
+	const parksHere = isSettled && metersBetween(fix, watch.fence) <= watch.fence.radiusM;
 	return { ...next, stayed: true, parked: parksHere ? fix : visit.parked };
 }
 
+function absenceWith(visit, fix, watch) {
+	const { exit, brokenExit, stay } = visit;
+	// A receiver may repeat the dock's position once, while the truck drives on.
+	const resumes =
+		brokenExit && stay && fix.at - stay.last.at < SETTLED_MS && isFurther(fix, brokenExit.last, watch);
+	const begun = exit ?? (resumes ? brokenExit : { ...exitAt(fix, visit, watch), first: fix, fixes: 0 });
+	return { ...begun, last: fix, fixes: begun.fixes + 1 };
+}
+
 function outside(before, fix, watch, isSure) {
-	const stayed = isThere(before, fix, watch);
+	const fellSilent = before.stay && !before.exit && hasStopped(before, watch, fix.at - before.stay.last.at);
+	const stayed = isThere(before, fix, watch) || fellSilent;
 	if (!stayed && !before.entry) return { ...before, outsideAt: fix.at };
 
-	const begun = before.exit ?? { ...exitAt(fix, before, watch), firstFix: fix, fixes: 0 };
-	const exit = { ...begun, fixes: begun.fixes + 1 };
+	const exit = absenceWith(before, fix, watch);
 	const visit = { ...before, outsideAt: fix.at, stayed, exit };
-	if (fix.at - exit.firstFix.at < SETTLED_MS) return visit;
+	if (fix.at - exit.first.at < SETTLED_MS) return visit;
 	if (!stayed || fix.at < watch.arrivedAt) return forget(visit);
-
-	const keptGoing = metersBetween(fix, watch.fence) > metersBetween(exit.firstFix, watch.fence) + DRIFT_M;
-	if (!isSure || !(keptGoing || exit.fixes >= FIXES_TO_STAY_AWAY)) return visit;
+	if (!isSure || (exit.fixes < FIXES_TO_STAY_AWAY && !isFurther(fix, exit.first, watch))) return visit;
 	if (watch.waitsOffSite && !visit.wentToWait) return { ...forget(visit), wentToWait: true };
 	return { ...visit, gone: true };
 }

@@ -3,6 +3,9 @@ import { previousStepAt } from "../stopOrder.js";
 import { toMs } from "../units.js";
 import { metersBetween } from "./fixes.js";
 
+// Far more than a truck has open, and few enough to keep the work for each fix small.
+const MOST_WATCHED = 100;
+
 const msOf = time => (time ? toMs(time) : undefined);
 
 const fenceOf = ({ facility: { lat, lon, radiusM, approximate } }) =>
@@ -61,9 +64,13 @@ function watchOf(load, stop, loads) {
 	};
 }
 
-/** What the tracker needs to know of each open load's current stop. A guessed pin waits for a tap. */
+const dueAt = ({ stop }) => (isOnSite(stop) ? 0 : (msOf(stop.appointmentAt) ?? 1));
+
+/** What the tracker needs to know of each open load's current stop, soonest first. A guessed pin waits for a tap. */
 export const watchesOf = loads =>
-	loads.flatMap(load => {
-		const stop = currentStop(load);
-		return stop && (isOnSite(stop) || fenceOf(stop)) ? [watchOf(load, stop, loads)] : [];
-	});
+	loads
+		.map(load => ({ load, stop: currentStop(load) }))
+		.filter(({ stop }) => stop && (isOnSite(stop) || fenceOf(stop)))
+		.sort((one, other) => dueAt(one) - dueAt(other))
+		.slice(0, MOST_WATCHED)
+		.map(({ load, stop }) => watchOf(load, stop, loads));

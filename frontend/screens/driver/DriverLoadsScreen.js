@@ -1,6 +1,7 @@
 import { currentStop } from "@docktally/rules/loadStatus";
 import { toMs } from "@docktally/rules/units";
 import { useEffect } from "react";
+import { RefusedPermissions } from "../../components/driver/RefusedPermissions";
 import { SyncBanner } from "../../components/driver/SyncBanner";
 import { EmptyState } from "../../components/EmptyState";
 import { Loaded } from "../../components/Loaded";
@@ -51,6 +52,7 @@ export function DriverLoadsScreen({ navigation }) {
 	return (
 		<Screen narrow title="Loads" badge={<TrackingPill />} onRefresh={query.refetch}>
 			<TrackingBanner />
+			<RefusedPermissions />
 			{query.data && <SyncBanner />}
 			{query.data?.map(load => (
 				<PaperworkBanner key={load.id} load={load} />

@@ -1,4 +1,3 @@
-import { trackingPlan } from "@docktally/rules/tracker/plan";
 import pLimit from "p-limit";
 import { trackingStore } from "../../stores/trackStore";
 import { device } from "../device";
@@ -23,8 +22,8 @@ export const readFix = () => (reading ??= readIfAllowed().finally(() => (reading
 /** Runs new sightings through the tracker, records what they prove, and keeps the fences in line with the loads. */
 export async function follow(sightings = []) {
 	const { recorded, hasNewFences } = await inTurn(async () => {
-		const { track, watches, recorded } = await recordSteps(sightings);
-		return { recorded, hasNewFences: await register(trackingPlan(track, watches, Date.now())) };
+		const { plan, recorded } = await recordSteps(sightings);
+		return { recorded, hasNewFences: await register(plan) };
 	});
 	// A new fence may say nothing of a truck that is already inside it.
 	await Promise.all([recorded && runDuties(), recorded && syncDriver(), hasNewFences && lookAround()]);

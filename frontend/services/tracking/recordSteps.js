@@ -1,35 +1,30 @@
+import { trackingPlan } from "@docktally/rules/tracker/plan";
 import { stepNews } from "@docktally/rules/tracker/stepNews";
 import { dueStep, heldArrivals } from "@docktally/rules/tracker/steps";
-import { observe } from "@docktally/rules/tracker/track";
+import { observe, present } from "@docktally/rules/tracker/track";
 import { watchesOf } from "@docktally/rules/tracker/watches";
 import { trackStore } from "../../stores/trackStore";
 import { recordedLoads } from "../driver/currentLoads";
 import { queueStep } from "../driver/outbox";
 import { notifyOnce } from "../notifications/notifyOnce";
 
-const currentWatches = async () => watchesOf(await recordedLoads());
-
-function save(track, watches) {
-	const held = heldArrivals(track, watches);
+function save(track, held) {
 	// Screens redraw when `held` is replaced, so an equal one is left in place.
 	const isSame = JSON.stringify(held) === JSON.stringify(trackStore.getState().held);
 	return trackStore.update(isSame ? { track } : { track, held });
 }
 
-/** Saves the sightings, and then queues each step that they prove. Gives `{track, watches, recorded}`. */
+/** Saves the sightings, and then queues each step that they prove. Gives `{plan, recorded}`. */
 export async function recordSteps(sightings) {
-	let watches = await currentWatches();
-	let track = observe((await trackStore.read()).track, sightings, watches, Date.now());
-	await save(track, watches);
+	const watches = watchesOf(await recordedLoads());
+	const track = observe(trackStore.getState().track, sightings, watches, Date.now());
+	const state = present(track, watches);
+	await save(track, heldArrivals(state, watches));
 
-	let recorded = false;
-	for (let step; (step = dueStep(track, watches)) && (await queueStep(step)); recorded = true) {
-		await notifyOnce(stepNews(step, watches.find(({ stop }) => stop.id === step.stopId).stop));
-		watches = await currentWatches();
-	}
-	if (recorded) {
-		track = observe(track, [], watches, Date.now());
-		await save(track, watches);
-	}
-	return { track, watches, recorded };
+	const step = dueStep(state, watches);
+	const event = step && (await queueStep(step));
+	if (!event) return { plan: trackingPlan(state, watches, Date.now()), recorded: false };
+	const { stop } = watches.find(watch => watch.stop.id === event.stopId);
+	await notifyOnce(stepNews(event, stop)).catch(console.warn);
+	return { ...(await recordSteps([])), recorded: true };
 }
