@@ -1,18 +1,17 @@
 import { laneLabel } from "@docktally/rules/labels";
 import { currentStop } from "@docktally/rules/loadStatus";
-import { policySentence } from "@docktally/rules/policySentence";
 import { useNavigation } from "@react-navigation/native";
 import { Banner } from "../../components/Banner";
 import { Card } from "../../components/Card";
 import { SyncBanner } from "../../components/driver/SyncBanner";
 import { Paperwork } from "../../components/documents/Paperwork";
 import { LoadedScreen } from "../../components/LoadedScreen";
+import { DetentionCard } from "../../components/loads/DetentionCard";
 import { StatusPill } from "../../components/Pill";
 import { Screen } from "../../components/Screen";
-import { LoadTotal } from "../../components/stops/LoadTotal";
 import { StopHeading } from "../../components/stops/StopHeading";
 import { StopTimer } from "../../components/stops/StopTimers";
-import { SectionLabel, Text } from "../../components/Text";
+import { SectionLabel } from "../../components/Text";
 import { useDriverLoad } from "../../hooks/useDriverLoad";
 import { useNeedsTap } from "../../hooks/useTracking";
 import { NextAction } from "./StopActions";
@@ -47,12 +46,7 @@ function LoadDetail({ load, onRefresh }) {
 				</Card>
 			))}
 			<Paperwork load={load} />
-			<Card title="Detention on this load">
-				<LoadTotal load={load} />
-				<Text variant="small" tone="muted">
-					{policySentence(load.policy)}
-				</Text>
-			</Card>
+			<DetentionCard load={load} />
 		</Screen>
 	);
 }

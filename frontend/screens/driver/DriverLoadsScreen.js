@@ -1,6 +1,7 @@
 import { currentStop } from "@docktally/rules/loadStatus";
 import { toMs } from "@docktally/rules/units";
-import { useEffect } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback } from "react";
 import { RefusedPermissions } from "../../components/driver/RefusedPermissions";
 import { SyncBanner } from "../../components/driver/SyncBanner";
 import { EmptyState } from "../../components/EmptyState";
@@ -46,9 +47,11 @@ function OpenLoads({ loads }) {
 
 export function DriverLoadsScreen({ navigation }) {
 	const query = useDriverLoads();
-	useEffect(() => {
-		primerStore.read().then(({ seen }) => seen || navigation.navigate("Primer"));
-	}, [navigation]);
+	useFocusEffect(
+		useCallback(() => {
+			primerStore.read().then(({ seen }) => seen || navigation.navigate("Primer"));
+		}, [navigation]),
+	);
 	return (
 		<Screen narrow title="Loads" badge={<TrackingPill />} onRefresh={query.refetch}>
 			<TrackingBanner />
