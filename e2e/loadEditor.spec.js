@@ -68,9 +68,14 @@ test("a dispatcher builds a load on a customer's terms, and copies it across a c
 	await field(page, "First appointment").fill("3/15/2027");
 	await button(page, "Continue").click();
 	await field(page, "Reference").fill("RF-8");
+	const loseAnswer = route => route.fetch().then(() => route.abort());
+	await page.route("**/loads", loseAnswer, { times: 1 });
+	await button(page, "Assign load").click();
+	await expect(text(page, /Can't reach the server/)).toBeVisible();
 	await button(page, "Assign load").click();
 	await expect(heading(page, "RF-8")).toBeVisible();
-	const copy = await newestLoad(carrier);
+	const [copy, beforeIt] = (await carrier.dispatcher.get("/loads")).items;
+	expect(beforeIt.id).toBe(load.id);
 	expect(copy).toMatchObject({ policy: load.policy, customerId: load.customerId, customerReference: null });
 	expect(planOf(copy)[0].slice(1)).toEqual(["2027-03-15T13:00:00.000Z", "2027-03-15T15:00:00.000Z"]);
 });

@@ -1,9 +1,11 @@
-import { MAX } from "@docktally/rules/limits";
 import { useQueryClient } from "@tanstack/react-query";
 import pLimit from "p-limit";
 import { usePages } from "../../../hooks/useApi";
 import { useLoadChanges } from "../../../hooks/useLoadChanges";
 import { api } from "../../../services/api";
+
+// More ids than this make an address that a proxy may refuse.
+const MOST_CHANGES = 100;
 
 // One change at a time, so that a slow answer never overwrites a later one.
 const inTurn = pLimit(1);
@@ -12,20 +14,25 @@ const inTurn = pLimit(1);
 function withChanges(pages, changedIds, matching) {
 	const shown = pages.flatMap(page => page.items);
 	const fresh = new Map(matching.map(load => [load.id, load]));
-	const oldest = pages.at(-1).nextCursor ? shown.at(-1)?.createdAt : "";
+	const last = pages.at(-1);
+	const oldest = last.nextCursor ? (last.oldest ?? last.items.at(-1).createdAt) : "";
 	const kept = shown.flatMap(load => (changedIds.includes(load.id) ? (fresh.get(load.id) ?? []) : load));
 	const added = matching.filter(load => !kept.includes(load) && load.createdAt > oldest);
 	const items = [...added, ...kept].sort(
 		(one, other) => Date.parse(other.createdAt) - Date.parse(one.createdAt),
 	);
-	return pages.map((page, index) => ({ ...page, items: index ? [] : items }));
+	return pages.map((page, index) => ({ ...page, oldest, items: index ? [] : items }));
 }
 
 /** The loads that match a filter. When some change, only those are fetched again. */
 export function useLiveLoads(filter) {
 	const queries = useQueryClient();
 	const queryKey = ["/loads", filter, "pages"];
-	const query = usePages("/loads", filter, { gcTime: 0, refetchOnWindowFocus: false });
+	const query = usePages("/loads", filter, {
+		gcTime: 0,
+		refetchOnWindowFocus: false,
+		structuralSharing: false,
+	});
 
 	function startOver() {
 		queries.setQueryData(
@@ -43,7 +50,7 @@ export function useLiveLoads(filter) {
 	}
 
 	useLoadChanges(ids =>
-		inTurn(() => (ids?.length <= MAX.pageSize / 2 ? patch(ids).catch(startOver) : startOver())),
+		inTurn(() => (ids?.length <= MOST_CHANGES ? patch(ids).catch(startOver) : startOver())),
 	);
 	return query;
 }
