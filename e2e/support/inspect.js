@@ -38,3 +38,6 @@ export async function inspect(page, name) {
 	await page.setViewportSize(original);
 	await page.emulateMedia({ colorScheme: "light" });
 }
+
+/** The same, but only when pictures are asked for. */
+export const snapshot = async (page, name) => SCREENSHOT_DIR && inspect(page, name);

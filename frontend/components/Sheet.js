@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from "react-native";
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColors } from "../context/ThemeContext";
 import { useIsWide } from "../hooks/useIsWide";
@@ -15,7 +15,13 @@ export function Sheet({ title, onClose, children }) {
 		justifyContent: useIsWide() ? "center" : "flex-end",
 	};
 	return (
-		<Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+		<Modal
+			accessibilityRole={Platform.select({ web: "dialog" })}
+			transparent
+			statusBarTranslucent
+			aria-label={title}
+			onRequestClose={onClose}
+		>
 			<KeyboardAvoidingView behavior="padding" style={[styles.backdrop, backdrop]}>
 				<Card style={[styles.sheet, { marginTop: top + 12, marginBottom: bottom + 12 }]}>
 					<Row style={styles.header}>

@@ -38,3 +38,7 @@ export function useApiForm({ defaultValues, save, success, onSaved }) {
 		},
 	};
 }
+
+// `isDirty` alone also turns true when a field with no default merely appears.
+export const hasChanges = ({ formState: { isDirty, dirtyFields } }) =>
+	isDirty && Object.keys(dirtyFields).length > 0;

@@ -2,6 +2,7 @@ import { loadNews } from "@docktally/rules/loadNews";
 import { OPEN_STATUSES } from "@docktally/rules/loadStatus";
 import { laneLabel } from "@docktally/rules/labels";
 import { MINUTE } from "@docktally/rules/units";
+import { Op } from "sequelize";
 import { runtime } from "../../config/runtime.js";
 import { enqueue } from "../../jobs/enqueue.js";
 import { deliverMail } from "../mailService.js";
@@ -11,11 +12,17 @@ import { findLoads } from "./loadReader.js";
 const UNSEEN_AFTER_MS = 5 * MINUTE;
 
 /** Queues a push for each load, and a mail for a new one that the phone then fails to fetch. */
-export function tellDrivers(tx, change, loads) {
-	const pushes = loads.map(load => ({
-		task: "sendPush",
-		payload: { userId: load.driverId, ...loadNews(change, load) },
-	}));
+export async function tellDrivers(tx, change, loads) {
+	const where = { id: [...new Set(loads.map(load => load.driverId))], pushToken: { [Op.ne]: null } };
+	const reachable = new Set(
+		(await tx.users.findAll({ attributes: ["id"], where, raw: true })).map(user => user.id),
+	);
+	const pushes = loads
+		.filter(load => reachable.has(load.driverId))
+		.map(load => ({
+			task: "sendPush",
+			payload: { userId: load.driverId, ...loadNews(change, load) },
+		}));
 	const mails = idsByDriver(change === "assigned" ? loads : []).map(([driverId, loadIds]) => ({
 		task: "mailUnseenLoads",
 		payload: { driverId, loadIds },

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import { useConfirm } from "../../context/ConfirmContext";
-import { useApiForm } from "../../hooks/useApiForm";
+import { hasChanges, useApiForm } from "../../hooks/useApiForm";
 import { useAskBeforeClosing } from "../../hooks/useAskBeforeClosing";
 import { Screen } from "../Screen";
 import { Form } from "./Form";
@@ -37,7 +37,7 @@ export function EditorScreen({
 			return onSaved ? onSaved(result) : navigation.goBack();
 		},
 	});
-	const changed = Object.keys(form.formState.dirtyFields).length > 0 && form.formState.isDirty;
+	const changed = hasChanges(form);
 
 	useAskBeforeClosing(changed);
 	usePreventRemove(changed, async ({ data }) => {
