@@ -66,7 +66,7 @@ export function brokerChecks(claim, now) {
 	const needing = type => load.stops.filter(stop => stop.arrivedAt && requiredDocumentType(stop) === type);
 	return [
 		...[onTime, byGps, toldInTime].flatMap(check => checkEach(load, billedStops(load), check)),
-		...DOCUMENT_TYPES.flatMap(type => checkEach(load, needing(type), paperwork)),
 		...inTime(claim, now),
+		...DOCUMENT_TYPES.flatMap(type => checkEach(load, needing(type), paperwork)),
 	];
 }

@@ -8,6 +8,9 @@ const ALL_PHOTOS_BYTES = 6_600_000;
 const FIRST_SIDE_PX = 1600;
 const QUALITY = 65;
 
+// Each photo is read once, so a cache would only hold memory.
+sharp.cache(false);
+
 async function shrink(jpeg, maxBytes, side = FIRST_SIDE_PX) {
 	const small = await sharp(jpeg)
 		.resize(side, side, { fit: "inside", withoutEnlargement: true })

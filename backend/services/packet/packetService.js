@@ -1,19 +1,17 @@
 import { randomUUID } from "node:crypto";
 import { packetName } from "@docktally/rules/claimLedger";
 import pLimit from "p-limit";
-import { logger } from "../../config/logger.js";
 import { runtime } from "../../config/runtime.js";
-import { unavailable } from "../../errors.js";
 import { offThread } from "../../workers/pools.js";
+import { checkAllowance } from "../documents/photoAllowance.js";
+import { storageFault } from "../documents/photoFiles.js";
 import { packetPhotos } from "./packetPhotos.js";
 
-// However many are asked for at once, a process holds the photos of only two packets.
-const inTurn = pLimit(2);
+const UNREADABLE = "The server can't read this PDF right now. Try again later.";
+const UNSAVED = "The server can't store the PDF, so the claim was not sent. Its disk may be full.";
 
-const storageFault = message => err => {
-	logger.error({ err }, message);
-	throw unavailable(`${message} Try again in a moment.`);
-};
+// However many are asked for at once, a process holds the photos of only one packet.
+const inTurn = pLimit(1);
 
 async function buildPacket(scope, claim) {
 	const attributes = ["name", "email"];
@@ -28,7 +26,7 @@ async function buildPacket(scope, claim) {
 export const packetOf = async (scope, claim) => ({
 	filename: packetName(claim),
 	content: claim.packetKey
-		? await runtime.photoStore.read(claim.packetKey).catch(storageFault("The packet could not be read."))
+		? await runtime.photoStore.read(claim.packetKey).catch(storageFault(UNREADABLE))
 		: await buildPacket(scope, claim),
 });
 
@@ -36,6 +34,7 @@ export const packetOf = async (scope, claim) => ({
 export async function storePacket(scope, claim) {
 	const packetKey = `${claim.companyId}/claims/${claim.number}-${randomUUID()}.pdf`;
 	const content = await buildPacket(scope, claim);
-	await runtime.photoStore.write(packetKey, content).catch(storageFault("The packet could not be saved."));
+	await checkAllowance(scope, content.length);
+	await runtime.photoStore.write(packetKey, content).catch(storageFault(UNSAVED));
 	return { packetKey, packetBytes: content.length };
 }

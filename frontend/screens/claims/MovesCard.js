@@ -51,7 +51,7 @@ export function MovesCard({ claim }) {
 					onPress={claim.recipient ? followUp.run : () => setSheet("mail")}
 				/>
 			)}
-			{allowsMove(claim, "markedSent") && (
+			{allowsMove(claim, "markedSent") && claim.cents > 0 && (
 				<Button
 					icon="download-outline"
 					label="Download and mark sent"

@@ -1,5 +1,5 @@
 import { brokerChecks } from "@docktally/rules/claimChecks";
-import { isDraft } from "@docktally/rules/claimLedger";
+import { balanceCents, isDraft } from "@docktally/rules/claimLedger";
 import { formatCount, formatMoney } from "@docktally/rules/format";
 import { overbillingWarnings } from "@docktally/rules/overbilling";
 import { useState } from "react";
@@ -25,14 +25,15 @@ function GapWarning({ claim }) {
 export function SendSheet({ claim, action = "send", onClose }) {
 	const { contactEmail } = claim.load;
 	const config = useApi("/config");
+	const what = action === "send" ? `claim ${claim.number}` : "a follow-up";
 	return (
 		<ClaimSheet
 			claim={claim}
 			action={action}
-			title={`Send claim ${claim.number} for ${formatMoney(claim.cents)}`}
+			title={`Send ${what} for ${formatMoney(balanceCents(claim))}`}
 			submitLabel="Send now"
 			defaultValues={{ to: claim.recipient ?? "" }}
-			success="Claim sent"
+			success={`Sent ${what}`}
 			onClose={onClose}
 		>
 			{config.data?.mail === false ? (
