@@ -28,7 +28,7 @@ function formFor(kind) {
 			'JSON: an id, or "new", for the key of each question.',
 		),
 		dryRun: jsonField(
-			z.union([z.boolean(), z.literal([0, 1])], "Choose true or false."),
+			z.union([z.boolean(), z.literal(0), z.literal(1)], "Choose true or false."),
 			"With true, nothing is saved.",
 		),
 		policy: jsonField(policySchema, "JSON: the terms for loads whose file and customer give none."),

@@ -35,7 +35,7 @@ export function ChooseFile({ kind, onChosen }) {
 	const template = useAction(() => api.download(`/imports/${kind}/template`, `${kind}-template.csv`));
 
 	return (
-		<Screen back narrow title={title} subtitle="Nothing is saved until you have seen the preview">
+		<Screen back narrow title={title} subtitle="You see a preview before it is saved">
 			{error && <Banner tone="red" message={error.message} />}
 			<EmptyState
 				icon="cloud-upload-outline"

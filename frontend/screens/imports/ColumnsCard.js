@@ -31,7 +31,7 @@ export function ColumnsCard({ kind, plan: { columns, missing }, onChange }) {
 				/>
 			)}
 			{(alwaysOpen || open) && (
-				<Stack gap={4}>
+				<Stack gap={8}>
 					{columns.map(column => (
 						<ItemRow
 							key={column.heading}

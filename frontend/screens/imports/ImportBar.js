@@ -33,7 +33,7 @@ function Progress() {
 
 /** The preview's one next step: the terms if some load has none, and then the import. */
 export function ImportBar({ kind, plan, checking, save, onSaved, onNeedTerms }) {
-	const { run, busy } = useAction(save, { success: "Import finished", onDone: onSaved });
+	const { run, busy } = useAction(save, { onDone: onSaved });
 	const count = plan.created + plan.updated;
 	useAskBeforeClosing(busy);
 

@@ -7,9 +7,9 @@ import { PolicyFields } from "../../components/policy/PolicyFields";
 import { Text } from "../../components/Text";
 
 export const TermsCard = ({ policy, onEdit }) => (
-	<Card>
+	<Card title="Detention terms">
 		<ItemRow
-			title="Terms, where file and customer give none"
+			title="For loads that have none"
 			detail={policy ? policySentence(policy) : "Not set yet"}
 			onPress={onEdit}
 		/>

@@ -28,6 +28,7 @@ function completed(place) {
 export class FacilityMatcher {
 	#stored = new Lookup();
 	#inFile = new Lookup();
+	#settled = new Map();
 	#among;
 	#questions;
 
@@ -44,6 +45,12 @@ export class FacilityMatcher {
 
 	match(written) {
 		if (isNameOnly(written)) return this.#byName(written);
+		const text = [written.name, written.address, written.lat, written.lon].join("\n");
+		if (!this.#settled.has(text)) this.#settled.set(text, this.#byLocation(written));
+		return this.#settled.get(text);
+	}
+
+	#byLocation(written) {
 		const place = completed(written);
 		const keys = placeKeys(place);
 		// A chain may have several sites in one town, so with no street only the pin tells them apart.

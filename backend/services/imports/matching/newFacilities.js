@@ -26,5 +26,5 @@ export function facilityInput(facility, cell) {
 	if (facility.lat === undefined) {
 		throw cellFault(cell, "has no known US ZIP, or town and state. Correct it, or add coordinates.");
 	}
-	return { ...validateRow(facilityBody, facility, cell.row), id: facility.id };
+	return { ...validateRow(facilityBody, facility, cell.row), id: facility.id, timeZone: facility.timeZone };
 }

@@ -3,20 +3,23 @@ import { cellFault, RowFault } from "../RowFault.js";
 
 /** One row's cells by field. */
 export class RowReader {
-	constructor(columnsByField, row, slot = "") {
-		Object.assign(this, { columnsByField, row, slot });
+	constructor(columnsBySlot, row, slot = "") {
+		this.columnsBySlot = columnsBySlot;
+		this.row = row;
+		this.slot = slot;
 	}
 
 	inSlot(slot) {
-		return new RowReader(this.columnsByField, this.row, slot);
+		return new RowReader(this.columnsBySlot, this.row, slot);
 	}
 
 	column(field) {
-		return this.columnsByField.get(joinField(this.slot, field));
+		return this.columnsBySlot[this.slot]?.[field];
 	}
 
 	text(field) {
-		return this.row.cells[this.column(field)?.index] ?? "";
+		const column = this.column(field);
+		return (column && this.row.cells[column.index]) ?? "";
 	}
 
 	/** The first of these fields' cells that is filled or, failing that, that the file has. */
@@ -30,7 +33,10 @@ export class RowReader {
 	value(field, parse, cause) {
 		const text = this.text(field);
 		if (!text) return undefined;
-		const value = parse(text);
+		// A column repeats few dates and rates, so each is read once.
+		const { parsed } = this.column(field);
+		if (!parsed.has(text)) parsed.set(text, parse(text));
+		const value = parsed.get(text);
 		if (value === undefined) throw cellFault(this.cell(field), cause);
 		return value;
 	}

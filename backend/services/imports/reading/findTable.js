@@ -11,6 +11,9 @@ const NO_RECORD = /^((grand |sub ?)?totals?:?( ?\(?\d+( \w+)?\)?)?|`{3})$/i;
 const UNIT_OR_HINT =
 	/^(-?|[([].*[)\]]|required|optional|usd|\$|h|hrs?|hours|min|m|deg|°|[mdy/-]{6,}|hh:mm)$/i;
 
+/** The longest table, with room for titles and totals around it. */
+export const MOST_FILLED_ROWS = IMPORT_MAX.rows + 100;
+
 export const tooManyRows = () =>
 	tooLarge(`The file has over ${formatCount(IMPORT_MAX.rows, "row")}. Split it, and import each part.`);
 

@@ -31,8 +31,12 @@ function rowReaders(columns, rows) {
 		Object.assign(column, dateHabits(rows.map(row => row.cells[column.index]).filter(Boolean)));
 	const dayFirst =
 		dated.some(column => column.showsDayFirst) && !dated.some(column => column.showsMonthFirst);
-	const byField = new Map(used.map(column => [column.field, { ...column, dayFirst }]));
-	return rows.map(row => new RowReader(byField, row));
+	const bySlot = {};
+	for (const column of used) {
+		const { slot, field } = splitField(column.field);
+		bySlot[slot] = { ...bySlot[slot], [field]: { ...column, dayFirst, parsed: new Map() } };
+	}
+	return rows.map(row => new RowReader(bySlot, row));
 }
 
 /** All that a file says without the database: its `columns` and a record for each load or facility. */

@@ -49,7 +49,7 @@ const identityOf = stops => JSON.stringify(stops, (key, value) => (key === "cell
 
 function readStops(rows, slots, reference) {
 	const byRow = rows.map(row => slots.flatMap(slot => readStop(row.inSlot(slot.slot), slot)));
-	const identities = byRow.map(identityOf);
+	const identities = byRow.map(stops => rows.length > 1 && identityOf(stops));
 	// A row that comes twice is one stop. With no time or number, it may be a second visit after another stop.
 	const distinct = byRow.filter(([stop], index) =>
 		slots.length > 1 || stop?.appointment || stop?.seq !== undefined

@@ -26,8 +26,9 @@ function readAddress(row) {
 		filled(row, field),
 	);
 	const atHome = UNITED_STATES.test(country);
-	const state = (atHome && stateCode(region)) || region;
-	const postal = atHome && (!region || stateCode(region)) ? restoreZip(zip) : zip;
+	const code = atHome && row.value("state", text => stateCode(text) ?? null);
+	const state = code || region;
+	const postal = code || (atHome && !region) ? restoreZip(zip) : zip;
 	const line = written.replace(/(?<=, ?(?:CT|MA|ME|NH|NJ|RI|VT),? )\d{4}$/i, "0$&");
 	const street = [filled(row, "houseNumber"), line, filled(row, "unit")].filter(Boolean).join(" ");
 
@@ -38,17 +39,15 @@ function readAddress(row) {
 		.toLowerCase()} `;
 	const missing = part => part && !afterStreet.includes(` ${part.toLowerCase()} `);
 	const area = [missing(region) && state, postal].filter(missing).join(" ");
-	const address = [street, missing(city) && city, area, !atHome && missing(country) && country]
+	return [street, missing(city) && city, area, !atHome && missing(country) && country]
 		.filter(Boolean)
 		.join(", ")
 		.replace(/(?<=, [A-Z]{2}), (?=\d{5})/, " ");
-	return {
-		address,
-		inStates: atHome && Boolean(stateCode(/\b([A-Z]{2}),? \d{5}\b/.exec(address)?.[1] ?? "")),
-	};
 }
 
-function readPoint(row, inStates) {
+const isInStates = address => stateCode(/\b([A-Z]{2}),? \d{5}\b/.exec(address)?.[1] ?? "");
+
+function readPoint(row, address) {
 	const degrees = (field, most, example) =>
 		row.value(
 			field,
@@ -75,7 +74,7 @@ function readPoint(row, inStates) {
 			"is nowhere that a truck goes. Are latitude and longitude swapped?",
 		);
 	}
-	if (inStates && lon > 60 && lon < 130) {
+	if (lon > 60 && lon < 130 && isInStates(address)) {
 		throw cellFault(row.cell("lon", "coordinates"), "is in Asia. A longitude in the US has a minus sign.");
 	}
 	return { lat, lon };
@@ -90,7 +89,7 @@ export const placeCell = row => row.cell("address", "city", "zip", "savedName", 
 
 /** Whichever a row has of a facility's `{name, address, lat, lon, radiusM}`, with the `cell` to blame for it. */
 export function readPlace(row) {
-	const { address, inStates } = readAddress(row);
+	const address = readAddress(row);
 	const cell = placeCell(row);
 	if (address.length > MAX.addressLength)
 		throw cellFault(cell, `makes an address of over ${MAX.addressLength} characters.`);
@@ -98,7 +97,7 @@ export function readPlace(row) {
 	return {
 		name: nameField ? row.limitedText(nameField, MAX.nameLength) : "",
 		address,
-		...readPoint(row, inStates),
+		...readPoint(row, address),
 		radiusM: row.value(
 			"radius",
 			parseRadius,

@@ -3,7 +3,7 @@ import chardet from "chardet";
 import iconv from "iconv-lite";
 import Papa from "papaparse";
 import { badField } from "../../../errors.js";
-import { headingScore, ROWS_SEARCHED, tooManyRows } from "./findTable.js";
+import { headingScore, MOST_FILLED_ROWS, ROWS_SEARCHED, tooManyRows } from "./findTable.js";
 import { readWorkbook } from "./readWorkbook.js";
 
 const ZIP_ARCHIVE = "504b0304";
@@ -12,9 +12,6 @@ const OLD_OR_LOCKED_WORKBOOK = "d0cf11e0";
 const SAMPLE_BYTES = 32 * 1024;
 // On a few accented letters, chardet can't tell these from the Western code page that Excel uses in the US.
 const LOOK_ALIKES = /^(ISO-8859-[29]|windows-125[0478])$/;
-
-// Room for the titles and totals around the longest table.
-const SPARE_ROWS = 100;
 
 function decode(bytes) {
 	const firstAccent = bytes.findIndex(byte => byte > 127);
@@ -40,7 +37,7 @@ function keepFilled(rows, number, rawCells) {
 	const last = rawCells.findLastIndex(cell => cell.trim());
 	const cells = rawCells.slice(0, Math.min(last, IMPORT_MAX.columns) + 1).map(tidy);
 	if (cells.some(Boolean)) rows.push({ number, cells });
-	if (rows.length > IMPORT_MAX.rows + SPARE_ROWS) throw tooManyRows();
+	if (rows.length > MOST_FILLED_ROWS) throw tooManyRows();
 }
 
 /** A title, with commas in the addresses below it, misleads papaparse's guess. The headings settle it. */

@@ -4,6 +4,7 @@ import { promisify } from "node:util";
 import { IMPORT_MAX } from "@docktally/rules/importFields";
 import yauzl from "yauzl";
 import { tooLarge } from "../../../errors.js";
+import { MOST_FILLED_ROWS, tooManyRows } from "./findTable.js";
 
 const MAX_UNPACKED_BYTES = 5 * IMPORT_MAX.bytes;
 const MAX_CELLS = 5_000_000;
@@ -16,10 +17,11 @@ const columnNumber = letters => [...letters].reduce((sum, letter) => sum * 26 + 
 
 async function surveyPart(stream) {
 	const errors = new Set();
-	let [width, height, tail] = [0, 0, ""];
+	let [width, height, filledRows, tail] = [0, 0, 0, ""];
 	stream.on("data", chunk => {
 		const xml = tail + chunk.toString("latin1");
 		for (const [tag, letters, row] of xml.matchAll(FILLED_CELL)) {
+			if (row > height) filledRows += 1;
 			width = Math.max(width, columnNumber(letters));
 			height = Math.max(height, row);
 			if (tag.includes(' t="e"')) errors.add(`${row} ${columnNumber(letters)}`);
@@ -28,6 +30,7 @@ async function surveyPart(stream) {
 		tail = xml.slice(-250);
 	});
 	await finished(stream);
+	if (filledRows > MOST_FILLED_ROWS) throw tooManyRows();
 	return { cells: Math.max(width, 1) * height, errors };
 }
 
