@@ -43,7 +43,7 @@ function StopDetail({ load, stopId, onRefresh }) {
 				load.reference,
 			)}
 			badge={<StatusPill status={load.cancelledAt && !stop.departedAt ? load.status : stop.status} />}
-			footer={isCurrent && <StopActions load={load} stop={stop} />}
+			footer={(isCurrent || stop.departedAt) && <StopActions load={load} stop={stop} />}
 			onRefresh={onRefresh}
 		>
 			<SyncBanner />
