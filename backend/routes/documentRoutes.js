@@ -7,7 +7,7 @@ export const documentRoutes = {
 	"POST /documents": {
 		summary: "Add a BOL or POD photo to a stop",
 		access: DRIVERS,
-		file: { field: "photo", maxBytes: MAX.photoBytes },
+		file: { field: "photo", maxBytes: MAX.photoBytes, spool: true },
 		body: documentBody,
 		status: 201,
 		controller: documents.add,

@@ -36,12 +36,12 @@ async function saveDocument(tx, values) {
 }
 
 /** Adds a photo to a stop, once however often it is sent. Its files are on disk before its row exists. */
-export async function addDocument(scope, { id = randomUUID(), ...fields }, upload) {
+export async function addDocument(scope, { id = randomUUID(), ...fields }, uploadPath) {
 	const { loadId } = await scope.stops.find(fields.stopId);
 	const repeat = await scope.documents.findOne({ where: { id } });
 	if (repeat) return documentJson(repeat);
 
-	const { files, bytes } = await prepareFiles(upload);
+	const { files, bytes } = await prepareFiles(uploadPath);
 	await checkAllowance(scope, bytes);
 	const storageKey = await writeFiles(scope, loadId, files);
 	try {

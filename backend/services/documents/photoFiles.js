@@ -22,8 +22,8 @@ export const storageFault = message => err => {
 };
 
 /** The files to keep for an upload, and the `bytes` that they will take up. Refuses all but a sound JPEG. */
-export async function prepareFiles(upload) {
-	const { files, unreadable, oversized } = await offThread("photo", upload);
+export async function prepareFiles(uploadPath) {
+	const { files, unreadable, oversized } = await offThread("photo", uploadPath);
 	if (unreadable) throw badField("photo", unreadable);
 	if (oversized) throw tooLarge(oversized);
 	const blocks = SIZES.reduce((sum, size) => sum + Math.ceil(files[size].length / DISK_BLOCK_BYTES), 0);

@@ -1,5 +1,8 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
+import { mkdtemp, readdir, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import { test } from "node:test";
 import { MAX } from "@docktally/rules/limits";
 import sharp from "sharp";
@@ -85,7 +88,7 @@ test("anything but a whole JPEG within the limits is refused with its reason, an
 		[{ photo: Buffer.alloc(0) }, 400, /whole JPEG/],
 		[{ photo: Buffer.concat([JPEG], MAX.photoBytes + 1) }, 413, /over 8 MB/],
 		[{ photo: claiming(JPEG, 0xc0, 60_000) }, 413, /over 50 megapixels/],
-		[{ photo: claiming(progressive, 0xc2, 5000) }, 413, /over 12.5 megapixels/],
+		[{ photo: claiming(progressive, 0xc2, 5000) }, 413, /progressive JPEG is over 4 megapixels/],
 		[{ type: "Invoice" }, 400, /BOL, POD/],
 		[{ takenAt: "yesterday" }, 400, /Enter a time/],
 		[{ id: "../../etc" }, 400, /UUID/],
@@ -134,6 +137,17 @@ test("a full disk gives a 503, holds up no step, and takes the same photo once t
 	assert.match(refused.body.message, /disk may be full/);
 	assert.equal((await upload(stop, { id })).status, 201);
 	assert.deepEqual(await driver.get(`/documents/${id}/photo`), JPEG);
+});
+
+test("an upload leaves nothing in the temporary folder, and gets a 503 where it can't wait there", async t => {
+	const [stop, usual] = [await newStop(), tmpdir()];
+	t.after(() => (process.env.TMPDIR = usual));
+	const folder = await mkdtemp(join(usual, "docktally-spool-"));
+	process.env.TMPDIR = folder;
+	const answers = await Promise.all([upload(stop), upload(stop, { type: "Invoice" })]);
+	await eventually(async () => (await readdir(folder)).length === 0);
+	await rm(folder, { recursive: true });
+	assert.deepEqual(statusesOf([...answers, await upload(stop)]), [201, 400, 503]);
 });
 
 test("the files of an upload that died before its row was saved are swept, and no others", async () => {
