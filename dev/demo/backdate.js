@@ -30,6 +30,9 @@ export const backdateClaims = (databaseUrl, companyId) =>
 				paid_at = CASE WHEN paid_at IS NOT NULL THEN closed_at + (8 + number % 6) * interval '1 day' END
 			FROM loads WHERE loads.id = load_id AND claims.company_id = $1 RETURNING claims.*
 		)
-		UPDATE claim_entries SET at = CASE kind WHEN 'payment' THEN paid_at ELSE sent_at END FROM aged WHERE aged.id = claim_id`,
+		UPDATE claim_entries SET (at, entered_at) = (
+			SELECT day - (now() - entered_at), day - (now() - entered_at)
+			FROM (SELECT CASE kind WHEN 'payment' THEN paid_at ELSE sent_at END AS day) dated
+		) FROM aged WHERE aged.id = claim_id`,
 		[companyId],
 	);

@@ -8,7 +8,12 @@ export const StatTile = ({ icon, tone, value, caption, onPress }) => (
 	<Card style={styles.tile} onPress={onPress}>
 		<IconTile name={icon} tone={tone} />
 		<Stack gap={2}>
-			<Text variant="figure" numberOfLines={1} adjustsFontSizeToFit style={value.length > 9 && styles.long}>
+			<Text
+				variant="figure"
+				numberOfLines={1}
+				adjustsFontSizeToFit
+				style={value.replaceAll(" ", "").length > 9 && styles.long}
+			>
 				{value}
 			</Text>
 			<Text variant="small" tone="muted">

@@ -2,12 +2,12 @@ import { STARTING_POLICY, STOP_TYPES } from "@docktally/rules/limits";
 import { movedToDate, stopPlan, unfinishedStops } from "@docktally/rules/loadCopy";
 import { parseDate } from "@docktally/rules/typedValues";
 import { useNavigation } from "@react-navigation/native";
-import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { EditorScreen } from "../../../components/forms/EditorScreen";
 import { LoadedScreen } from "../../../components/LoadedScreen";
 import { useApi } from "../../../hooks/useApi";
 import { api } from "../../../services/api";
+import { newId } from "../../../services/newId";
 import { useLiveLoad } from "../useLiveLoad";
 import { formValuesOf, LoadFields } from "./LoadFields";
 import { blankStop } from "./StopFields";
@@ -15,7 +15,7 @@ import { blankStop } from "./StopFields";
 function NewLoadEditor({ title, query, startFrom }) {
 	const navigation = useNavigation();
 	// Chosen here, so that saving again after a lost answer makes no second load.
-	const [id] = useState(randomUUID);
+	const [id] = useState(newId);
 	return (
 		<LoadedScreen narrow title={title} query={query}>
 			{data => (
