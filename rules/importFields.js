@@ -4,6 +4,7 @@ export const LOAD_FIELDS = {
 	reference: "Load reference",
 	driverEmail: "Driver e-mail",
 	driverName: "Driver name",
+	driverSurname: "Driver's last name",
 	customer: "Customer",
 	customerReference: "Customer's reference",
 	contactName: "Broker contact",

@@ -55,6 +55,17 @@ const LOAD_LAYOUTS = {
 		Delivery Date* | 2027-03-13 | delivery.date
 		Detention ($/hr) | 75 | rate
 		Free Time | 2 | freeTime`,
+	"a day's runs, under one date": `
+		PO | 7 | reference
+		Driver First Name | Maria | driverName
+		Driver Last Name | Ortiz | driverSurname
+		Email | buyer@example.com
+		Load At | Tulsa, OK | pickup.city
+		Unload At | Joplin, MO | delivery.city
+		Equipment | 53 Dry Van
+		Date | 3/12/2027 | pickup.date
+		Load Time | 8:00 | pickup.time
+		Unload Time | 2:00 PM | delivery.time`,
 	"numbered stops": `
 		Trip ID | T-1
 		Load ID | L-1 | reference
@@ -121,6 +132,7 @@ const FACILITY_LAYOUTS = {
 		Postcode | 741161234 | zip
 		Longitude | -95.85 | lon
 		Latitude | 36.19 | lat`,
+	"one column": "Address | 1 Elm St, Tulsa, OK 74116 | address",
 	"open data": `
 		X | -10670000.1234
 		Y | 4326000.1234

@@ -21,7 +21,9 @@ const BELIEVABLE = {
 
 // Cryptic headings, such as STRCITY, are known by how they end and by their values.
 const ENDINGS = [
-	["address", /(addr|address|street)1?$/, ["address"]],
+	["address", /(addr|address|street)1?$/, ["address", "text"]],
+	["lat", /latitude(83|wgs84)?$/, NUMBERS],
+	["lon", /longitude(83|wgs84)?$/, NUMBERS],
 	["city", /(?<!capa|ethni|electri|velo)city$/, ["text", "state"]],
 	["zip", /(zip|postal)(code)?$/, ["zip"]],
 ];
@@ -38,12 +40,9 @@ const WITHOUT_HEADINGS = { date: "date", time: "time" };
 function asDateOrTime({ field, rank }, { key, kind }) {
 	const [date, time] = DATES_AND_TIMES.find(pair => pair.includes(field)) ?? [];
 	if (!date) return [{ field, rank }];
-	if (kind === "date")
-		return [
-			{ field: date, rank },
-			{ field: time, rank: rank + 3 },
-		];
-	if (kind !== "time" && !/date|time|app?t|appointment|window/.test(key)) return [];
+	const namesTime = /time|app?t|appointment|window/.test(key);
+	if (kind === "date") return [{ field: date, rank }, namesTime && { field: time, rank: rank + 3 }];
+	if (kind !== "time" && !namesTime && !key.includes("date")) return [];
 	return [{ field: kind !== "time" && key.includes("date") ? date : time, rank }];
 }
 
@@ -70,7 +69,8 @@ function byValues({ key, kind }, previous, next, unheaded) {
 	if (OTHER_MATTERS.test(key)) return undefined;
 	if (kind === "zip" && previous?.kind === "state") return "zip";
 	if (kind === "text" && next?.kind === "state" && previous?.kind === "address") return "city";
-	if (kind === "text" && unheaded && ["address", "lat", "coordinates"].includes(next?.kind)) return "name";
+	if (["text", "town"].includes(kind) && unheaded && ["address", "lat", "coordinates"].includes(next?.kind))
+		return "name";
 	return PLAIN_TO_SEE[kind] ?? (unheaded ? WITHOUT_HEADINGS[kind] : undefined);
 }
 
@@ -86,7 +86,7 @@ export function loadCandidate({ key, slot, loadField, kind, index }, unheaded) {
 	if (loadField?.field === "driverName" && kind === "email") return { field: "driverEmail", rank: 1 };
 	if (loadField) return loadField;
 	if (kind === "email" && !slot && !OTHER_MATTERS.test(key))
-		return { field: "driverEmail", rank: RANK.values };
+		return { field: "driverEmail", rank: RANK.values, unless: "driverName" };
 	if (unheaded && index === 0 && ["code", "number", "zip"].includes(kind))
 		return { field: "reference", rank: RANK.values };
 }

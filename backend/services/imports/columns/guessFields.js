@@ -19,16 +19,24 @@ function slotsByRepeat(columns) {
 	});
 }
 
+/** "Shipper, City, Consignee, City": a plain heading goes with the stop named before it. A lone date is the pickup's. */
+function slotsByNeighbour(columns, placed) {
+	const isTiming = column => /date|time/i.test(likeliest(column));
+	let current;
+	return columns.map(column => {
+		current = column.slot || current;
+		const isRepeated = columns.some(other => other !== column && other.key === column.key);
+		if (column.slot || isRepeated || !isTiming(column)) return current;
+		return (column.key.startsWith("due") ? ["delivery"] : ["pickup", "stop1"]).find(slot => placed.has(slot));
+	});
+}
+
 /** Which stop of its row each column belongs to. With a row for each stop, there are no slots. */
 function slotsOf(columns) {
 	const placed = new Set(
 		columns.filter(column => column.slot && isPlacing(column)).map(column => column.slot),
 	);
-	if (placed.size > 1) {
-		// "Shipper, City, Consignee, City": a plain heading goes with the stop named before it.
-		let current;
-		return columns.map(column => (current = column.slot || current));
-	}
+	if (placed.size > 1) return slotsByNeighbour(columns, placed);
 	const plain = columns.filter(column => !column.slot && ["address", "city"].includes(likeliest(column)));
 	const spellings = plain.map(column => (column.placeFields.length ? column.key : likeliest(column)));
 	if (new Set(spellings).size < spellings.length) return slotsByRepeat(columns);
@@ -65,8 +73,12 @@ export function guessFields(importKind, table) {
 	});
 
 	const fields = columns.map(() => null);
-	for (const { index, field } of offers.sort((one, other) => one.rank - other.rank)) {
+	for (const { index, field, unless } of offers.sort((one, other) => one.rank - other.rank)) {
+		if (unless && fields.includes(unless)) continue;
 		if (isImportField(importKind, field) && !fields.includes(field)) fields[index] ??= field;
 	}
-	return fields;
+	// With no reference of the carrier's own, a load goes by the customer's.
+	return fields.includes("reference")
+		? fields
+		: fields.map(field => (field === "customerReference" ? "reference" : field));
 }

@@ -11,7 +11,7 @@ const SITE =
 	"(facility|location|loc|site|stop|store|warehouse|whse|dc|plant|branch|place|terminal|depot|yard)";
 const PLANNED = "(scheduled?|sched|planned|plan|requested|target|expected)";
 const APPOINTMENT = `${PLANNED}?(appointment|appt|apt)`;
-const VISIT = `${PLANNED}?(appointment|appt|apt|arrival|arrive|stop|stoparrival)?(time)?(window)?`;
+const VISIT = `${PLANNED}?(appointment|appt|apt|arrival|arrive|stop|stoparrival)?(time)?(window|tw)?`;
 const START = "(start|begin|from|early|earliest|after|ready)";
 const END = "(end|to|until|late|latest|before)";
 const ZONE = "(local|lt|utc|gmt|[ecmp][sd]?t)?";
@@ -30,7 +30,8 @@ export const LOAD_HEADINGS = compile({
 		`(confirmation|conf|ratecon|bol)${NO}?|id`,
 	],
 	driverEmail: [`${DRIVER}s?(email(address)?|username|login)`],
-	driverName: [`${DRIVER}s?((full)?name)?|driverassigned`, `assignedto|assignee|operator(name)?`],
+	driverName: [`${DRIVER}s?((full|first)?name)?|driverassigned`, `assignedto|assignee|operator(name)?`],
+	driverSurname: [`${DRIVER}s?(last|sur)name`],
 	customer: [`${PAYER}(company)?(name)?`, "account(name)?"],
 	customerReference: [`${PAYER}s?((load|order)${NO}?|ref(erence)?${NO}?)`, `${PAYER}?po${NO}?`],
 	contactName: [`${PAYER}(contact|rep|agent)(name)?`],
@@ -52,7 +53,7 @@ export const LOAD_HEADINGS = compile({
 export const PLACE_HEADINGS = compile({
 	name: [
 		`${SITE}name`,
-		`name|facility|(company|business|restaurant|account|customer)name|dba`,
+		`name|facility|(company|business|restaurant|account|customer|primary)name|dba`,
 		`${SITE}|company|business|title|label|customer|brand`,
 		`${SITE}code`,
 	],
@@ -78,9 +79,13 @@ export const PLACE_HEADINGS = compile({
 	date: [
 		`${APPOINTMENT}${START}?(date|datetime|at)?${ZONE}`,
 		`${VISIT}${START}?(date|dt|datetime|dateandtime)${START}?${ZONE}`,
-		`${VISIT}at${ZONE}|day|due(date)?`,
+		`${VISIT}at${ZONE}|day|due(date)?|(load|ship)date`,
 	],
-	time: [`${APPOINTMENT}${START}?time${START}?${ZONE}`, `${START}?${VISIT}${START}?(time)?${ZONE}`],
+	time: [
+		`${APPOINTMENT}${START}?time${START}?${ZONE}`,
+		`${START}?${VISIT}${START}?(time)?${ZONE}`,
+		"(load|ship)time",
+	],
 	endDate: [`${VISIT}(${END}(date|datetime|at)|date(time)?${END})${ZONE}`],
 	endTime: [`(${VISIT}${END}|${END}${VISIT})(time)?${ZONE}`],
 	zone: [`(${SITE}|${APPOINTMENT})?(timezone|tz)`],
@@ -93,9 +98,9 @@ export const PLACE_HEADINGS = compile({
 
 export const SIDE_WORDS = {
 	pickup:
-		/\b(pick ?up|pick|p ?u|pkup|origin|orig|shipper|ship ?from|ship(?= date| time)|sender|loading|^from)\b/g,
+		/\b(pick ?up|pick|p ?u|pkup|origin|orig|shipper|ship ?from|sender|loading|load at|load(?= city| state| zip| address| location)|^from)\b/g,
 	delivery:
-		/\b(delivery|deliver( to)?|del|dlv|dlvy|drop ?off|drop|destination|dest|consignee|cons|receiver|receiving|recipient|ship ?to|unloading|unload|^to)\b/g,
+		/\b(delivery|deliver( to)?|del|dlv|dlvy|drop ?off|drop|destination|dest|consignee|cons|receiver|receiving|recipient|ship ?to|unloading|unload( at)?|^to)\b/g,
 };
 
 /** Columns about someone or something else, whatever their values look like. */

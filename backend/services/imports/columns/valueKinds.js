@@ -1,8 +1,10 @@
-import { stateCode } from "../../geocode/addressKey.js";
+import { shortWords, stateCode } from "../../geocode/addressKey.js";
 import { parseCoordinate, parsePoint } from "../reading/writtenNumbers.js";
 import { parseMoment } from "../reading/writtenTimes.js";
 
 const LONGEST_VALUE = 300;
+const STREET =
+	/^\d+[a-z]? ([nsew] \w|[ns][ew] \w|.*\b(st|ave|rd|blvd|dr|hwy|ln|way|pkwy|ct|pl|cir|rte|pike|loop)\b)/;
 
 const STOP_TYPE_WORDS = {
 	pickup: /^(p|p\/?u|pk|pick[ -]?up|pick|(live )?load(ing)?|origin|shipper|collection)\.?$/i,
@@ -28,7 +30,7 @@ const KINDS = {
 	time: text => /\d/.test(text) && parseMoment(text)?.time,
 	type: parseStopType,
 	state: stateCode,
-	address: text => /^\d+[a-z]?,? \S+ \S/i.test(text) || /\d.*, [a-z]{2},? \d{5}/i.test(text),
+	address: text => STREET.test(shortWords(text).join(" ")) || /\d.*, ?[A-Z]{2}\b(,? \d{4,5}|$)/.test(text),
 	town: text => stateCode(/^[^\d,]+, ?([a-z. ]+?)( \d{5})?$/i.exec(text)?.[1] ?? ""),
 	code: text => /^[\w#/-]*\d[\w/-]*$/.test(text),
 };

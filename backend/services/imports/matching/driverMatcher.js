@@ -25,11 +25,9 @@ export async function driverMatcher(scope, questions) {
 		alike.add(wordsOf(driver.name, driver.email), driver);
 	}
 
-	return function match({
-		values: { reference, driverEmail = "", driverName = "" },
-		cells: { driver: cell },
-		stored,
-	}) {
+	return function match({ values, cells: { driver: cell }, stored }) {
+		const { reference, driverEmail = "" } = values;
+		const driverName = [values.driverName, values.driverSurname].join(" ").trim();
 		const email = `${driverEmail} ${driverName}`
 			.toLowerCase()
 			.split(/[\s<>()]+/)

@@ -1,6 +1,9 @@
 import { fieldLabel, joinField } from "@docktally/rules/importFields";
 import { cellFault, RowFault } from "../RowFault.js";
 
+const PLACEHOLDER = /^(n\/a|null|none|nan|tbd|-+)$/i;
+const SPREADSHEET_ERROR = /^#(n\/a|error!|ref!|value!|name\?|div\/0!|#+)$/i;
+
 /** One row's cells by field. */
 export class RowReader {
 	constructor(columnsBySlot, row, slot = "") {
@@ -20,6 +23,13 @@ export class RowReader {
 	text(field) {
 		const column = this.column(field);
 		return (column && this.row.cells[column.index]) ?? "";
+	}
+
+	/** A name or part of an address. "N/A" is neither. */
+	filled(field) {
+		const text = this.text(field);
+		if (SPREADSHEET_ERROR.test(text)) throw cellFault(this.cell(field), "is a spreadsheet error.");
+		return PLACEHOLDER.test(text) ? "" : text;
 	}
 
 	/** The first of these fields' cells that is filled or, failing that, that the file has. */

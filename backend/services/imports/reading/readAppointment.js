@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE } from "@docktally/rules/units";
 import { cellFault } from "../RowFault.js";
-import { minutesOf, parseMoment } from "./writtenTimes.js";
+import { dateOf, minutesOf, parseMoment } from "./writtenTimes.js";
 
 const LONGEST_OVERNIGHT_MS = 14 * HOUR;
 const NUMERIC_DATE = /^(\d\d?)[/.-](\d\d?)[/.-]\d\d/;
@@ -24,7 +24,7 @@ export function dateHabits(texts) {
 }
 
 function readCell(row, field, usualCause) {
-	const cause = NUMERIC_DATE.test(row.text(field)) ? CAUSES.date : usualCause;
+	const cause = !row.column("date") || NUMERIC_DATE.test(row.text(field)) ? CAUSES.date : usualCause;
 	const moment = row.value(field, parseMoment, cause) ?? {};
 	const { dayFirst, padsMidnight } = row.column(field) ?? {};
 	const [, first, second] = NUMERIC_DATE.exec(row.text(field)) ?? [];
@@ -48,12 +48,19 @@ function readPair(row, dateField, timeField) {
 
 const wallClock = ({ year, month, day }, time) => Date.UTC(year, month, day) + minutesOf(time) * MINUTE;
 
+/** A row with one date and a time for each stop is a day's run. */
+function laterThatDay(row, time, previous) {
+	const date = time && previous && !row.column("date") && dateOf(previous.from);
+	return date && wallClock(date, time) > previous.from ? date : undefined;
+}
+
 /**
  * A stop's appointment as `{from, to?, zone?, cell}`, or undefined if it has no time. The two times are
  * wall clock readings, held as if they were UTC, since the facility's zone is not yet known.
  */
-export function readAppointment(row) {
-	const start = readPair(row, "date", "time");
+export function readAppointment(row, previous) {
+	const written = readPair(row, "date", "time");
+	const start = { ...written, date: written.date ?? laterThatDay(row, written.time, previous) };
 	const until = readPair(row, "endDate", "endTime");
 	const cell = row.cell("time", "date");
 	if (!start.time && until.time)

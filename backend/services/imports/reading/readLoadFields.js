@@ -2,6 +2,7 @@ import { INCREMENTS, MAX } from "@docktally/rules/limits";
 import { cellFault } from "../RowFault.js";
 import { parseAmount, parseDuration, parseRate } from "./writtenNumbers.js";
 
+const BILLING_FIELD = /^(customer|contact)/;
 const CALLED_OFF = /^(cancel+ed|cancel|void(ed)?|tonu|rejected|declined|deleted)\b/i;
 
 const START_BASIS_WORDS = {
@@ -31,6 +32,7 @@ const shortText = (key, max) => [
 const READERS = {
 	driverEmail: shortText("driverEmail", MAX.addressLength),
 	driverName: shortText("driverName", MAX.nameLength),
+	driverSurname: shortText("driverSurname", MAX.nameLength),
 	customer: shortText("customer", MAX.nameLength),
 	customerReference: shortText("customerReference", MAX.referenceLength),
 	contactName: shortText("contactName", MAX.nameLength),
@@ -71,6 +73,7 @@ export function readLoadFields(rows) {
 				"marks this load as called off. An import never cancels or assigns such a load.",
 			);
 		for (const [field, [key, parse, cause]] of Object.entries(READERS)) {
+			if (BILLING_FIELD.test(field) && !row.filled(field)) continue;
 			const value = row.value(field, parse, cause);
 			if (value === undefined) continue;
 			values[key] ??= value;

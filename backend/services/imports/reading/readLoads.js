@@ -33,9 +33,9 @@ function groupRows(rows, isRowPerStop) {
 	return [...groups.values()];
 }
 
-function readStop(row, { side, number }) {
+function readStop(row, { side, number }, previous) {
 	const place = readPlace(row);
-	const appointment = readAppointment(row);
+	const appointment = readAppointment(row, previous?.appointment);
 	if (isBlankPlace(place)) {
 		if ((side === "stop" || number > 1) && !appointment) return [];
 		throw cellFault(place.cell, "gives no facility. A stop needs a name, an address or coordinates.");
@@ -48,7 +48,9 @@ function readStop(row, { side, number }) {
 const identityOf = stops => JSON.stringify(stops, (key, value) => (key === "cell" ? undefined : value));
 
 function readStops(rows, slots, reference) {
-	const byRow = rows.map(row => slots.flatMap(slot => readStop(row.inSlot(slot.slot), slot)));
+	const byRow = rows.map(row =>
+		slots.reduce((stops, slot) => [...stops, ...readStop(row.inSlot(slot.slot), slot, stops.at(-1))], []),
+	);
 	const identities = byRow.map(stops => rows.length > 1 && identityOf(stops));
 	// A row that comes twice is one stop. With no time or number, it may be a second visit after another stop.
 	const distinct = byRow.filter(([stop], index) =>

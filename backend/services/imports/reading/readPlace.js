@@ -4,14 +4,6 @@ import { cellFault } from "../RowFault.js";
 import { parseAmount, parseCoordinate, parsePoint } from "./writtenNumbers.js";
 
 const UNITED_STATES = /^(u\.?s\.?(a\.?)?|united states( of america)?)?$/i;
-const PLACEHOLDER = /^(n\/a|null|none|nan|tbd|-+)$/i;
-const SPREADSHEET_ERROR = /^#(n\/a|error!|ref!|value!|name\?|div\/0!|#+)$/i;
-
-function filled(row, field) {
-	const text = row.text(field);
-	if (SPREADSHEET_ERROR.test(text)) throw cellFault(row.cell(field), "is a spreadsheet error.");
-	return PLACEHOLDER.test(text) ? "" : text;
-}
 
 /** A spreadsheet takes a ZIP for a number, and drops its leading zeros. */
 function restoreZip(text) {
@@ -23,14 +15,14 @@ function restoreZip(text) {
 
 function readAddress(row) {
 	const [written, city, region, zip, country] = ["address", "city", "state", "zip", "country"].map(field =>
-		filled(row, field),
+		row.filled(field),
 	);
 	const atHome = UNITED_STATES.test(country);
 	const code = atHome && row.value("state", text => stateCode(text) ?? null);
 	const state = code || region;
 	const postal = code || (atHome && !region) ? restoreZip(zip) : zip;
 	const line = written.replace(/(?<=, ?(?:CT|MA|ME|NH|NJ|RI|VT),? )\d{4}$/i, "0$&");
-	const street = [filled(row, "houseNumber"), line, filled(row, "unit")].filter(Boolean).join(" ");
+	const street = [row.filled("houseNumber"), line, row.filled("unit")].filter(Boolean).join(" ");
 
 	// A full address may come with its parts in columns of their own too.
 	const afterStreet = ` ${line
@@ -54,8 +46,8 @@ function readPoint(row, address) {
 			text => (Math.abs(parseCoordinate(text)) <= most ? parseCoordinate(text) : undefined),
 			`is not a number of degrees from -${most} to ${most}, such as ${example}.`,
 		);
-	const apart = filled(row, "lat") || filled(row, "lon");
-	if (!apart && !filled(row, "coordinates")) return {};
+	const apart = row.filled("lat") || row.filled("lon");
+	if (!apart && !row.filled("coordinates")) return {};
 	const { lat, lon } = apart
 		? { lat: degrees("lat", 90, "34.9921"), lon: degrees("lon", 180, "-89.7843") }
 		: row.value("coordinates", parsePoint, "is not a latitude and a longitude, such as 34.9921, -89.7843.");
@@ -93,7 +85,7 @@ export function readPlace(row) {
 	const cell = placeCell(row);
 	if (address.length > MAX.addressLength)
 		throw cellFault(cell, `makes an address of over ${MAX.addressLength} characters.`);
-	const nameField = ["savedName", "name"].find(field => filled(row, field));
+	const nameField = ["savedName", "name"].find(field => row.filled(field));
 	return {
 		name: nameField ? row.limitedText(nameField, MAX.nameLength) : "",
 		address,

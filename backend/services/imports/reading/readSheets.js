@@ -48,7 +48,9 @@ function separatorOf(text) {
 			preview: ROWS_SEARCHED,
 			skipEmptyLines: "greedy",
 		});
-		return { separator: meta.delimiter, score: Math.max(1, ...data.map(headingScore)) };
+		// One column of addresses has commas, and no separator at all.
+		const isOneColumn = data.every(cells => cells.length === 1) && headingScore(data[0] ?? []);
+		return { separator: meta.delimiter, score: Math.max(isOneColumn ? 1.5 : 1, ...data.map(headingScore)) };
 	});
 	return readings.sort((one, other) => other.score - one.score)[0].separator;
 }
