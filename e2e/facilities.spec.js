@@ -1,8 +1,12 @@
-import { readFile } from "node:fs/promises";
 import { MAGNOLIA } from "../backend/tests/support/carrier.js";
 import { button, field, fillIn, heading, text } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
 import { inspect } from "./support/inspect.js";
+
+const BLANK_TILE = {
+	contentType: "image/svg+xml",
+	body: `<svg xmlns="http://www.w3.org/2000/svg" style="background: beige"/>`,
+};
 
 const map = page => page.getByRole("group", { name: /^Map: / });
 const pin = page => map(page).locator(".leaflet-marker-icon");
@@ -57,11 +61,10 @@ test("a facility is found, edited over Mapbox's tiles, and removed once unused",
 	open,
 }) => {
 	await carrier.assign({ stops: [{ type: "pickup", facilityId: carrier.facilities[0].id }] });
-	const body = await readFile(new URL("../frontend/assets/logo.png", import.meta.url));
 	const page = await open(carrier.dispatcher, "facilities", {
 		async prepare(page) {
 			await page.route("**/config", route => route.fulfill({ json: { mapboxToken: "pk.test" } }));
-			await page.route("https://api.mapbox.com/**", route => route.fulfill({ body }));
+			await page.route("https://api.mapbox.com/**", route => route.fulfill(BLANK_TILE));
 		},
 	});
 	await field(page, "Search facilities").fill("stateline road");
@@ -121,4 +124,35 @@ test("a dispatcher is led through the pins to place", async ({ carrier, open }) 
 	await button(page, "Done").click();
 	await expect(heading(page, "Facilities")).toBeVisible();
 	await expect(button(page, "Place pins")).toBeHidden();
+});
+
+test("a facility is added without leaving the load, and its driver gets directions to it", async ({
+	carrier,
+	open,
+}) => {
+	const page = await open(carrier.dispatcher, "loads/new");
+	const stop = page.getByRole("group", { name: "Stop 1" });
+	await fillIn(stop, { "Appointment date": "3/12/2027", "Appointment time": "8:00 AM" });
+	await button(stop, /^Facility:/).click();
+	await button(page, "New facility").click();
+	await fillIn(page, { Name: "Gem City Packaging", Address: "2200 Stanley Ave, Dayton, Ohio" });
+	await button(page, /^Dayton, OH/).click();
+	await field(page, "Latitude").clear();
+	await field(page, "Latitude").pressSequentially("39.80412, -84.15077");
+	await inspect(page, "facility-sheet");
+	await button(page, "Add facility").click();
+	await expect(button(stop, "Facility: Gem City Packaging")).toBeVisible();
+	await expect(text(stop, "8:00 AM EST")).toBeVisible();
+
+	const [facility] = (await carrier.dispatcher.get("/facilities?q=gem")).items;
+	const load = await carrier.assign({ stops: [{ type: "pickup", facilityId: facility.id }] });
+	const phone = await open(carrier.driver, `loads/${load.id}/stops/${load.stops[0].id}`);
+	await expect(text(phone, "39.80412, -84.15077 · 300 m")).toBeVisible();
+	await expect(pin(phone)).toBeVisible();
+	await phone.context().route("https://www.google.com/**", route => route.fulfill({ body: "" }));
+	const [directions] = await Promise.all([
+		phone.context().waitForEvent("page"),
+		button(phone, "Directions").click(),
+	]);
+	await expect(directions).toHaveURL(/destination=39\.80412,-84\.15077$/);
 });

@@ -14,5 +14,5 @@ export function facilitiesMatching(text) {
 	const words = addressKey(text)
 		.split(" ")
 		.map(word => (word === typed.at(-1) ? ` ${word}` : ` ${word} `));
-	return { [Op.or]: [holding(typed.join(" ")), { [Op.and]: words.map(holding) }] };
+	return { [Op.or]: [holding(typed.join(" ")), { [Op.and]: [...new Set(words)].map(holding) }] };
 }

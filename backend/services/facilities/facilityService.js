@@ -4,10 +4,10 @@ import { facilityJson } from "./facilityJson.js";
 import { facilitiesMatching, searchTextOf } from "./facilitySearch.js";
 import { timeZonesAt } from "./timeZones.js";
 
-/** Adds all of these facilities or none, and returns them in the same order. */
+/** Adds all of these facilities or none, and returns them in the same order. A given `timeZone` is kept. */
 export async function createFacilities(scope, inputs) {
-	const zones = await timeZonesAt(inputs);
-	const facilities = inputs.map((input, index) => ({ ...input, timeZone: zones[index] }));
+	const zones = (await timeZonesAt(inputs.filter(input => !input.timeZone))).values();
+	const facilities = inputs.map(input => ({ ...input, timeZone: input.timeZone ?? zones.next().value }));
 	return scope.transaction(tx =>
 		inBatches(facilities, async batch => {
 			const rows = batch.map(facility => ({ ...facility, searchText: searchTextOf(facility) }));

@@ -1,6 +1,7 @@
 import { shortWords, splitAddress } from "./addressKey.js";
 
 const LONGEST_TOWN_NAME = 6;
+const REMARK = /\([^()]*\)/g;
 const UNIT = / (ste|unit|apt|bldg|rm|floor|dock|door|gate) (\w?\d\w*|[a-z])\b.*/;
 const NUMBER_AND_STREET = /^\w?\d\S* \S/;
 const STREET_END = /^(st|ave|rd|blvd|dr|ln|ct|cir|pl|way|pkwy|hwy|[ns]?[ew]?)$/;
@@ -26,7 +27,8 @@ function townAtEnd(towns, words, commas, state) {
  * What an address names, with or without its commas: a known `zip`, the `towns` that it could be in,
  * its `centre` if the ZIP or the state settles that, and the `streetKeys` that its number and street could have.
  */
-export function readAddress({ zips, towns }, text) {
+export function readAddress({ zips, towns }, written) {
+	const text = written.replace(REMARK, " ");
 	const { words, beforeState, state, zip: code } = splitAddress(text);
 	const parts = text.split(/[,\n]/).map(shortWords);
 	const commas = parts.map((_, index) => parts.slice(0, index).flat().length);

@@ -84,6 +84,7 @@ test("towns and ZIP codes are found by their usual spellings", async () => {
 		1104: "Springfield, MA 01104",
 		portl: "Portland, OR",
 		"west memphis ar": "West Memphis, AR",
+		"1 Franklin Mills Blvd, Philadelphia (NE), PA": "Philadelphia, PA",
 		"1417 Hwy 62 N, Little Rock, AR": "Little Rock, AR",
 		"128 W 26th St, Dayton, OH 10001": "Dayton, OH",
 	})) {

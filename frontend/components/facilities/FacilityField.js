@@ -24,7 +24,7 @@ function NewFacility({ onSaved }) {
 				<FormSheet {...facilityForm()} onSaved={onSaved} onClose={() => setOpen(false)}>
 					<TextField autoFocus name="name" label="Name" />
 					<AddressField />
-					<FenceFields />
+					<FenceFields mapHeight={164} />
 				</FormSheet>
 			)}
 		</>

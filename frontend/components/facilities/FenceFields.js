@@ -17,7 +17,7 @@ const drawable = radiusM =>
 	Math.min(Math.max(Number(radiusM) || RADIUS_M.default, RADIUS_M.min), RADIUS_M.max);
 
 /** A facility's pin and radius, on a map and as numbers. */
-export function FenceFields() {
+export function FenceFields({ mapHeight }) {
 	const [lat, lon, radiusM, approximate] = useWatch({ name: ["lat", "lon", "radiusM", "approximate"] });
 	const setPin = useSetPin();
 	const { line } = useColors();
@@ -29,7 +29,7 @@ export function FenceFields() {
 				<View style={[styles.map, { borderColor: line }]}>
 					<FenceMap
 						fence={{ lat, lon, radiusM: drawable(radiusM), approximate }}
-						height={wide ? 300 : 240}
+						height={mapHeight ?? (wide ? 300 : 240)}
 						onPlace={setPin}
 					/>
 				</View>
