@@ -1,12 +1,12 @@
 import { device } from "@docktally/frontend/services/device";
 import { push } from "@docktally/frontend/services/device/push";
-import { randomUUID } from "expo-crypto";
+import { newId } from "@docktally/frontend/services/newId";
 import { createStore } from "zustand/vanilla";
 
 const POLL_MS = 3000;
 const MOST_KEPT = 20;
 
-const token = `inbox-${randomUUID()}`;
+const token = `inbox-${newId()}`;
 
 /** What was shown or is scheduled, latest first: `{title, body, data, at}`. */
 export const inboxStore = createStore(() => ({ messages: [] }));

@@ -1,9 +1,9 @@
 import { toIso } from "@docktally/rules/units";
-import { randomUUID } from "expo-crypto";
 import { sessionStore } from "../../stores/sessionStore";
 import { documentsOf, uploadsOf, uploadsStore } from "../../stores/uploadsStore";
 import { device } from "../device";
 import { currentLoads } from "../driver/currentLoads";
+import { newId } from "../newId";
 
 /** The driver's loads as they will be once the photos on their way have arrived. */
 export async function loadsWithUploads() {
@@ -14,7 +14,7 @@ export async function loadsWithUploads() {
 }
 
 async function queuePhoto(entry, uri) {
-	const document = { ...entry.document, id: randomUUID(), takenAt: toIso(Date.now()) };
+	const document = { ...entry.document, id: newId(), takenAt: toIso(Date.now()) };
 	await device.photos.keep(document.id, uri);
 	await uploadsStore.update(({ entries }) => ({
 		entries: [...entries, { ...entry, document }],
