@@ -83,7 +83,7 @@ export function findTable(sheets) {
 	if (rows.length > IMPORT_MAX.rows) throw tooManyRows();
 
 	const width = headed ? top.length : widthOf(rows);
-	if (width > IMPORT_MAX.columns) throw tooLarge(`The file has over ${IMPORT_MAX.columns} columns.`);
+
 	const written = withGroups(top, allRows[at - 1]?.cells);
 	const columns = distinctHeadings(written, width).map((heading, index) => ({
 		heading,

@@ -2,12 +2,16 @@ import { IMPORT_MAX } from "@docktally/rules/importFields";
 import chardet from "chardet";
 import iconv from "iconv-lite";
 import Papa from "papaparse";
-import { badField } from "../../../errors.js";
+import { badField, tooLarge } from "../../../errors.js";
 import { headingScore, MOST_FILLED_ROWS, ROWS_SEARCHED, tooManyRows } from "./findTable.js";
 import { readWorkbook } from "./readWorkbook.js";
 
 const ZIP_ARCHIVE = "504b0304";
 const OLD_OR_LOCKED_WORKBOOK = "d0cf11e0";
+
+// Longer than any field, so a cell that is cut here is still refused.
+const LONGEST_CELL = 2000;
+const LAST_SPREADSHEET_ROW = 2 ** 20;
 
 const SAMPLE_BYTES = 32 * 1024;
 // On a few accented letters, chardet can't tell these from the Western code page that Excel uses in the US.
@@ -25,6 +29,8 @@ function decode(bytes) {
 /** Text as a person sees it: one line, plain spaces and digits, and nothing invisible. */
 const tidy = cell =>
 	cell
+		.trim()
+		.slice(0, LONGEST_CELL)
 		.replace(/[\uFF01-\uFF5E]/g, wide => wide.normalize("NFKC"))
 		.replace(/[\s\p{Cc}\u200B]+/gu, " ")
 		.trim()
@@ -35,9 +41,10 @@ const tidy = cell =>
 
 function keepFilled(rows, number, rawCells) {
 	const last = rawCells.findLastIndex(cell => cell.trim());
-	const cells = rawCells.slice(0, Math.min(last, IMPORT_MAX.columns) + 1).map(tidy);
+	if (last >= IMPORT_MAX.columns) throw tooLarge(`Row ${number} has over ${IMPORT_MAX.columns} columns.`);
+	const cells = rawCells.slice(0, last + 1).map(tidy);
 	if (cells.some(Boolean)) rows.push({ number, cells });
-	if (rows.length > MOST_FILLED_ROWS) throw tooManyRows();
+	if (rows.length > MOST_FILLED_ROWS || number > LAST_SPREADSHEET_ROW) throw tooManyRows();
 }
 
 /** A title, with commas in the addresses below it, misleads papaparse's guess. The headings settle it. */
@@ -68,6 +75,7 @@ function readDelimited(bytes) {
 	Papa.parse(text, {
 		delimiter: delimiter ?? separatorOf(text),
 		newline: "\n",
+		fastMode: false,
 		step({ data, errors }) {
 			number += 1;
 			if (errors.length)
