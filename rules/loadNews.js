@@ -13,6 +13,6 @@ const NEWS = {
  */
 export function loadNews(change, load) {
 	const [title, body] = NEWS[change](load);
-	const key = `load:${load.id}:${load.revision}${change === "removed" ? ":removed" : ""}`;
-	return { title, body, data: { key, loadId: load.id } };
+	const key = `load:${load.id}:${load.revision}`;
+	return { title, body, data: change === "removed" ? { key: `${key}:removed` } : { key, loadId: load.id } };
 }

@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
 		maxWidth: "100%",
 		minHeight: 48,
 		paddingHorizontal: 14,
+		paddingVertical: 8,
 		borderRadius: 14,
 		borderWidth: 1,
 	},

@@ -6,7 +6,10 @@ export async function throwawayDatabase() {
 	const name = `docktally_test_${randomBytes(6).toString("hex")}`;
 	await administer(`CREATE DATABASE ${name}`);
 	const url = urlOfDatabase(name);
+	const ours = "FROM pg_stat_activity WHERE datname = $1 AND usename = current_user";
+	const cutConnections = () => administer(`SELECT pg_terminate_backend(pid) ${ours}`, [name]);
 	return {
+		cutConnections,
 		name,
 		url,
 		sql: (text, values) => queryAt(url, text, values),
@@ -16,6 +19,7 @@ export async function throwawayDatabase() {
 				url,
 				"SELECT graphile_worker.reschedule_jobs(array_agg(id), run_at => now()) FROM graphile_worker.jobs",
 			),
-		drop: () => administer(`DROP DATABASE ${name} WITH (FORCE)`),
+		// WITH (FORCE) would fail for a role that may not signal autovacuum.
+		drop: () => cutConnections().then(() => administer(`DROP DATABASE ${name}`)),
 	};
 }
