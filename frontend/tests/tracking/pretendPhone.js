@@ -10,6 +10,9 @@ const { OS } = Platform;
 const SESSION = { token: "token", user: { id: "driver", role: "driver", remindersOn: true } };
 const MOST_REPLAY_ROUNDS = 10;
 
+// A closed app's timers do not run.
+jest.useFakeTimers({ doNotFake: ["Date", "nextTick", "queueMicrotask"] });
+
 let now;
 // A spy would keep every one of its millions of calls.
 Date.now = () => now;
@@ -20,6 +23,7 @@ export const usualLoad = () => loadTo(stopAt("first", 0), stopAt("second", 80_00
 
 /** A signed-in driver's phone. Its disk, tray, system and server outlive the app's process. */
 export function pretendPhone(options) {
+	jest.clearAllTimers();
 	const system = pretendSystem(OS);
 	const disk = new Map([["docktally.session", JSON.stringify({ state: SESSION, version: 1 })]]);
 	const phone = { system, disk, server: pretendServer(), tray: [], ...options };
