@@ -14,6 +14,9 @@ export const CLAIM_STATUS_LABELS = {
 
 export const UNPAID_STATUSES = ["sent", "approved", "disputed", "partlyPaid"];
 
+/** The statuses that a dispatcher sets by hand. The rest follow from sending and from payments. */
+export const MARKED_STATUSES = ["approved", "disputed", "writtenOff", "void"];
+
 /** Unpaid claims by whole days since they were sent. */
 export const AGE_BANDS = {
 	current: { label: "0 to 30 days", from: 0, to: 30 },

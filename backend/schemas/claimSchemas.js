@@ -1,4 +1,4 @@
-import { AGE_BANDS, CLAIM_STATUS_LABELS } from "@docktally/rules/claimLedger";
+import { AGE_BANDS, CLAIM_STATUS_LABELS, MARKED_STATUSES } from "@docktally/rules/claimLedger";
 import { MAX } from "@docktally/rules/limits";
 import { DAY, toMs } from "@docktally/rules/units";
 import { z } from "zod";
@@ -42,7 +42,7 @@ export const moveBody = z.object({
 
 export const mailBody = moveBody.extend({ to: email.optional() });
 
-export const statusBody = moveBody.extend({ status: z.enum(["approved", "disputed", "writtenOff", "void"]) });
+export const statusBody = moveBody.extend({ status: z.enum(MARKED_STATUSES) });
 
 export const paymentBody = moveBody.extend({
 	cents: cents.min(1, "Enter the amount that was paid."),

@@ -8,7 +8,7 @@ export function checkMove(claim, move) {
 	const refusal = moveRefusal(claim, move);
 	if (refusal) throw conflict(refusal);
 	if (move.revision !== undefined && move.revision !== claim.revision)
-		throw conflict("This claim has just changed. Look it over before you try again.");
+		throw conflict("This claim has just changed. Go back to it and look it over first.");
 }
 
 /** A claim is locked by its load, so that a late step and a move take turns. */

@@ -1,5 +1,5 @@
 import { isDraft } from "@docktally/rules/claimLedger";
-import { dotted, formatCount } from "@docktally/rules/format";
+import { dotted } from "@docktally/rules/format";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Card } from "../../components/Card";
@@ -26,13 +26,6 @@ export function BillingCard({ claim }) {
 				detail={company.payTo ?? dotted(company.name, company.address)}
 				onPress={whileDraft(() => navigation.navigate("Company"))}
 			/>
-			{claim.packetKey && (
-				<ItemRow
-					icon="document-text-outline"
-					title={`${formatCount(load.documents.length, "photo")} in the PDF`}
-					detail="The PDF stays as it was sent."
-				/>
-			)}
 			<ItemRow
 				icon="cube-outline"
 				title={`Load ${load.reference}`}

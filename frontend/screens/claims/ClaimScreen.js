@@ -2,6 +2,7 @@ import { isDraft } from "@docktally/rules/claimLedger";
 import { claimedLoad } from "@docktally/rules/corrections";
 import { dotted } from "@docktally/rules/format";
 import { laneLabel } from "@docktally/rules/labels";
+import { useState } from "react";
 import { Paperwork } from "../../components/documents/Paperwork";
 import { Columns, Row } from "../../components/Layout";
 import { LoadedScreen } from "../../components/LoadedScreen";
@@ -23,14 +24,17 @@ import { TermsCard } from "./TermsCard";
 function ClaimDetail({ claim, onRefresh }) {
 	const wide = useIsWide();
 	const load = claimedLoad(claim);
-	const actions = <MainActions claim={claim} grow={!wide} />;
+	// Held here, so that a form outlives the rearranging of the cards when the width or the status changes.
+	const [{ Sheet, props }, setOpened] = useState({});
+	const acting = { claim, onOpen: (Sheet, props) => setOpened({ Sheet, props }) };
+	const actions = <MainActions {...acting} grow={!wide} />;
 	// A draft is there to be checked, and a sent claim to be chased.
 	const [First, Later] = isDraft(claim) ? [ChecksCard, MovesCard] : [MovesCard, ChecksCard];
 	const aside = (
 		<>
 			<AmountCard claim={claim} />
-			<First claim={claim} />
-			{wide && <Later claim={claim} />}
+			<First {...acting} />
+			{wide && <Later {...acting} />}
 		</>
 	);
 	return (
@@ -43,18 +47,19 @@ function ClaimDetail({ claim, onRefresh }) {
 			footer={!wide && <Row gap={8}>{actions}</Row>}
 			onRefresh={onRefresh}
 		>
-			{claim.mailFailed && <FailedMail claim={claim} />}
+			{claim.mailFailed && <FailedMail {...acting} />}
 			<Columns aside={aside}>
 				{!isDraft(claim) && <LedgerCard claim={claim} />}
 				{load.stops.map(stop => (
 					<ClaimStop key={stop.id} claim={claim} load={load} stop={stop} />
 				))}
-				{!claim.packetKey && <Paperwork load={load} />}
+				<Paperwork load={load} frozen={!isDraft(claim)} />
 				<TermsCard claim={claim} policy={load.policy} />
 				<BillingCard claim={claim} />
-				{!wide && <Later claim={claim} />}
+				{!wide && <Later {...acting} />}
 				{isDraft(claim) && <LedgerCard claim={claim} />}
 			</Columns>
+			{Sheet && <Sheet claim={claim} {...props} onClose={() => setOpened({})} />}
 		</Screen>
 	);
 }

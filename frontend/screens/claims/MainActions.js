@@ -1,5 +1,4 @@
 import { isDraft, isUnpaid, packetName } from "@docktally/rules/claimLedger";
-import { useState } from "react";
 import { Button } from "../../components/Button";
 import { useAction } from "../../hooks/useAction";
 import { useOpenClaim } from "../../hooks/useOpenClaim";
@@ -10,11 +9,9 @@ import { SendSheet } from "./SendSheet";
 export const downloadPacket = claim => api.download(`/claims/${claim.id}/pdf`, packetName(claim));
 
 /** The packet, and the claim's one next step. */
-export function MainActions({ claim, grow }) {
-	const [sheet, setSheet] = useState();
+export function MainActions({ claim, grow, onOpen }) {
 	const download = useAction(downloadPacket);
 	const again = useOpenClaim();
-	const close = () => setSheet();
 	const next = { kind: "primary", grow };
 	const packetLabel = isDraft(claim) ? "Preview PDF" : "Download PDF";
 	return (
@@ -31,17 +28,15 @@ export function MainActions({ claim, grow }) {
 					icon="mail"
 					label="Send to broker"
 					disabled={!claim.cents}
-					onPress={() => setSheet("send")}
+					onPress={() => onOpen(SendSheet)}
 				/>
 			)}
 			{isUnpaid(claim) && (
-				<Button {...next} icon="cash" label="Record payment" onPress={() => setSheet("pay")} />
+				<Button {...next} icon="cash" label="Record payment" onPress={() => onOpen(PaymentSheet)} />
 			)}
 			{claim.status === "void" && (
 				<Button {...next} label="Claim again" busy={again.busy} onPress={() => again.run(claim.loadId)} />
 			)}
-			{sheet === "send" && <SendSheet claim={claim} onClose={close} />}
-			{sheet === "pay" && <PaymentSheet claim={claim} onClose={close} />}
 		</>
 	);
 }

@@ -1,6 +1,12 @@
-import { allowsMove, isDraft, isUnpaid, lastStandingPayment } from "@docktally/rules/claimLedger";
+import {
+	allowsMove,
+	isDraft,
+	isUnpaid,
+	lastStandingPayment,
+	MARKED_STATUSES,
+} from "@docktally/rules/claimLedger";
 import { formatMoney } from "@docktally/rules/format";
-import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Row } from "../../components/Layout";
@@ -8,7 +14,7 @@ import { useAction } from "../../hooks/useAction";
 import { downloadPacket } from "./MainActions";
 import { PaymentSheet } from "./PaymentSheet";
 import { SendSheet } from "./SendSheet";
-import { StatusButton } from "./StatusButton";
+import { StatusSheet, statusWords } from "./StatusSheet";
 import { useClaimPost } from "./useClaimPost";
 
 const MARK_SENT = {
@@ -32,9 +38,8 @@ function UndoPaymentButton({ claim }) {
 }
 
 /** Everything that can be done with a claim besides its main action. */
-export function MovesCard({ claim }) {
+export function MovesCard({ claim, onOpen }) {
 	const post = useClaimPost(claim);
-	const [sheet, setSheet] = useState();
 	const markSent = useAction(() => post("mark-sent").then(downloadPacket), {
 		question: MARK_SENT,
 		success: "Marked sent",
@@ -48,7 +53,7 @@ export function MovesCard({ claim }) {
 					icon="mail-outline"
 					label="Send a follow-up"
 					busy={followUp.busy}
-					onPress={claim.recipient ? followUp.run : () => setSheet("mail")}
+					onPress={claim.recipient ? followUp.run : () => onOpen(SendSheet, { action: "follow-up" })}
 				/>
 			)}
 			{allowsMove(claim, "markedSent") && claim.cents > 0 && (
@@ -60,16 +65,22 @@ export function MovesCard({ claim }) {
 				/>
 			)}
 			<Row wrap gap={8}>
-				{["approved", "disputed", "writtenOff", "void"].map(status => (
-					<StatusButton key={status} claim={claim} status={status} />
+				{MARKED_STATUSES.filter(status => allowsMove(claim, status)).map(status => (
+					<Button
+						key={status}
+						grow
+						label={statusWords(claim, status).label}
+						style={styles.half}
+						onPress={() => onOpen(StatusSheet, { status })}
+					/>
 				))}
 				{allowsMove(claim, "payment") && !isUnpaid(claim) && (
-					<Button grow label="Record payment" onPress={() => setSheet("pay")} />
+					<Button grow label="Record payment" onPress={() => onOpen(PaymentSheet)} />
 				)}
 				{allowsMove(claim, "paymentUndone") && <UndoPaymentButton claim={claim} />}
 			</Row>
-			{sheet === "mail" && <SendSheet claim={claim} action="follow-up" onClose={() => setSheet()} />}
-			{sheet === "pay" && <PaymentSheet claim={claim} onClose={() => setSheet()} />}
 		</Card>
 	);
 }
+
+const styles = StyleSheet.create({ half: { flexBasis: "40%" } });

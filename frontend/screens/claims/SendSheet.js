@@ -2,7 +2,6 @@ import { brokerChecks } from "@docktally/rules/claimChecks";
 import { balanceCents, isDraft } from "@docktally/rules/claimLedger";
 import { formatCount, formatMoney } from "@docktally/rules/format";
 import { overbillingWarnings } from "@docktally/rules/overbilling";
-import { useState } from "react";
 import { Banner } from "../../components/Banner";
 import { EmailField, TextField } from "../../components/forms/TextField";
 import { Text } from "../../components/Text";
@@ -54,18 +53,14 @@ export function SendSheet({ claim, action = "send", onClose }) {
 	);
 }
 
-export function FailedMail({ claim }) {
-	const [open, setOpen] = useState(false);
+export function FailedMail({ claim, onOpen }) {
 	const { kind, recipient } = claim.entries.findLast(entry => entry.mailStatus === "failed");
 	const [action, what] = kind === "followUp" ? ["follow-up", "follow-up"] : ["send", "claim"];
 	return (
-		<>
-			<Banner
-				tone="red"
-				message={`The ${what} could not be mailed to ${recipient}.`}
-				action={{ label: "Send again", onPress: () => setOpen(true) }}
-			/>
-			{open && <SendSheet claim={claim} action={action} onClose={() => setOpen(false)} />}
-		</>
+		<Banner
+			tone="red"
+			message={`The ${what} could not be mailed to ${recipient}.`}
+			action={{ label: "Send again", onPress: () => onOpen(SendSheet, { action }) }}
+		/>
 	);
 }
