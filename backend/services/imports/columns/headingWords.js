@@ -105,4 +105,4 @@ export const SIDE_WORDS = {
 
 /** Columns about someone or something else, whatever their values look like. */
 export const OTHER_MATTERS =
-	/bill|mailing|remit|contact|carrier|dispatcher|manager|owner|customer|broker|truck|vehicle|current|last|actual|depart|creat|updat|note|comment|county/;
+	/bill|mailing|remit|contact|carrier|dispatcher|manager|owner|customer|broker|truck|vehicle|current|last|actual|depart|creat|updat|note|comment|county|web/;
