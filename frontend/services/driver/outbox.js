@@ -1,10 +1,10 @@
 import { eventRefusal, previousStepAt } from "@docktally/rules/stopOrder";
 import { toIso, toMs } from "@docktally/rules/units";
-import { randomUUID } from "expo-crypto";
 import pLimit from "p-limit";
 import { loadsStore } from "../../stores/loadsStore";
 import { outboxStore, waitingEntries } from "../../stores/outboxStore";
 import { api } from "../api";
+import { newId } from "../newId";
 import { loadOfStop, recordedLoads } from "./currentLoads";
 
 // A background task has about ten seconds in all.
@@ -19,7 +19,7 @@ export const queueStep = ({ at = Date.now(), ...step }) =>
 		if (!load) return null;
 		const { name, timeZone, fenceVersion } = load.stops.find(stop => stop.id === step.stopId).facility;
 		const datedAt = Math.max(toMs(at), previousStepAt(load, step.stopId));
-		const event = { id: randomUUID(), fenceVersion, ...step, at: toIso(datedAt) };
+		const event = { id: newId(), fenceVersion, ...step, at: toIso(datedAt) };
 		if (eventRefusal(load, event)) return null;
 		const entry = { userId: load.driverId, place: { reference: load.reference, name, timeZone }, event };
 		await outboxStore.update(({ entries }) => ({ entries: [...entries, entry] }));
