@@ -3,6 +3,8 @@ CREATE EXTENSION IF NOT EXISTS pg_trgm;
 CREATE TABLE companies (
 	id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
 	name text NOT NULL CHECK (name <> ''),
+	-- Whether the operator has vouched for it. Until then it is held to a stranger's limits.
+	approved boolean NOT NULL DEFAULT false,
 	created_at timestamptz NOT NULL DEFAULT now()
 );
 
@@ -14,6 +16,8 @@ CREATE TABLE users (
 	email text UNIQUE CHECK (email = lower(email)),
 	password_hash text,
 	push_token text,
+	-- The session on the phone that the token reaches.
+	push_session_id uuid,
 	reminders_on boolean NOT NULL DEFAULT true,
 	tracking text,
 	deactivated_at timestamptz,

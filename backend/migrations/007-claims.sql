@@ -58,6 +58,7 @@ CREATE TABLE claim_entries (
 	cents bigint,
 	note text,
 	recipient text,
+	copied_to text,
 	mail_status text CHECK (mail_status IN ('queued', 'sent', 'failed')),
 	user_id uuid REFERENCES users,
 	-- When it happened. A payment can be entered days after it came.

@@ -7,6 +7,7 @@ export const ClaimEntry = defineRecord("claim_entries", {
 	cents: DataTypes.BIGINT,
 	note: DataTypes.TEXT,
 	recipient: DataTypes.TEXT,
+	copiedTo: DataTypes.TEXT,
 	mailStatus: DataTypes.TEXT,
 	userId: DataTypes.UUID,
 	at: DataTypes.DATE,

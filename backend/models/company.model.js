@@ -9,5 +9,6 @@ export const Company = sequelize.define("companies", {
 	phone: DataTypes.TEXT,
 	mcNumber: DataTypes.TEXT,
 	payTo: DataTypes.TEXT,
+	approved: DataTypes.BOOLEAN,
 	createdAt: DataTypes.DATE,
 });

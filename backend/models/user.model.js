@@ -7,6 +7,7 @@ export const User = defineRecord("users", {
 	email: DataTypes.TEXT,
 	passwordHash: DataTypes.TEXT,
 	pushToken: DataTypes.TEXT,
+	pushSessionId: DataTypes.UUID,
 	remindersOn: DataTypes.BOOLEAN,
 	tracking: DataTypes.TEXT,
 	deactivatedAt: DataTypes.DATE,

@@ -1,4 +1,4 @@
-import { INCREMENTS, MAX, ROUNDINGS, START_BASES } from "@docktally/rules/limits";
+import { INCREMENTS, MAX, ROUNDINGS, START_BASES, STARTING_POLICY } from "@docktally/rules/limits";
 import { z } from "zod";
 import { cents } from "./basics.js";
 
@@ -21,7 +21,7 @@ const withoutBlanks = policy =>
 // Strict, because a misspelt term that was dropped would price the load wrongly.
 export const policySchema = z
 	.strictObject({
-		freeMinutes: minutes,
+		freeMinutes: minutes.default(STARTING_POLICY.freeMinutes),
 		ratePerHourCents: cents,
 		// The OpenAPI generator reads only the first value of a literal.
 		incrementMinutes: z.literal(INCREMENTS).meta({ enum: INCREMENTS }),

@@ -26,7 +26,7 @@ export async function changePassword(scope, { currentPassword, password }) {
 export async function replacePassword({ id, companyId }, password) {
 	const passwordHash = await hashPassword(password);
 	await scopeOf({ companyId }).transaction(async tx => {
-		await tx.users.update({ passwordHash, pushToken: null }, { id });
+		await tx.users.update({ passwordHash }, { id });
 		await endAccess(tx, id);
 	});
 }

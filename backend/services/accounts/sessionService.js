@@ -29,24 +29,21 @@ export async function findActor(token) {
 	return actor;
 }
 
-export const endSession = scope =>
-	scope.transaction(async tx => {
-		const { id, sessionId } = tx.actor;
-		await tx.users.update({ pushToken: null }, { id });
-		await tx.sessions.destroy({ id: sessionId });
-		disconnect(tx, sessionRoom(sessionId));
-	});
+/** Ends these sessions of a user, with their sockets and the pushes to their phone. */
+async function endSessions(tx, userId, ids) {
+	await tx.users.update({ pushToken: null }, { id: userId, pushSessionId: ids });
+	await tx.sessions.destroy({ id: ids });
+	// An empty list of rooms would mean everyone.
+	if (ids.length) disconnect(tx, ids.map(sessionRoom));
+}
 
-/** Ends a user's sessions, sockets and reset codes, but for the session that is `kept`. */
+export const endSession = scope =>
+	scope.transaction(tx => endSessions(tx, tx.actor.id, [tx.actor.sessionId]));
+
+/** Ends a user's sessions and reset codes, but for the session that is `kept`. */
 export async function endAccess(tx, userId, kept = null) {
 	const where = { userId, id: { [Op.ne]: kept } };
-	const ended = await tx.sessions.findAll({ attributes: ["id"], where, raw: true });
-	await tx.sessions.destroy(where);
+	const ids = (await tx.sessions.findAll({ attributes: ["id"], where, raw: true })).map(({ id }) => id);
+	await endSessions(tx, userId, ids);
 	await tx.wholeCompany.resetCodes.destroy({ userId });
-	// An empty list of rooms would mean everyone.
-	if (ended.length)
-		disconnect(
-			tx,
-			ended.map(session => sessionRoom(session.id)),
-		);
 }

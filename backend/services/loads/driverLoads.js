@@ -50,10 +50,10 @@ export async function historyTotals(scope) {
 /** Saves whether the driver's phone can track, and where its pushes go. */
 export async function savePhone(scope, phone) {
 	const { pushToken, tracking } = phone;
+	const { id, sessionId } = scope.actor;
 	// A phone that changed hands must not go on getting its last owner's loads.
-	if (pushToken)
-		await everyCompany.users.update({ pushToken: null }, { pushToken, id: { [Op.ne]: scope.actor.id } });
-	await scope.users.update(phone, { id: scope.actor.id });
+	if (pushToken) await everyCompany.users.update({ pushToken: null }, { pushToken, id: { [Op.ne]: id } });
+	await scope.users.update({ ...phone, ...(pushToken && { pushSessionId: sessionId }) }, { id });
 	if (tracking)
 		tellOffice(scope, await scope.loads.findAll({ attributes: ["id"], where: { closedAt: null } }));
 }

@@ -29,7 +29,14 @@ export async function queueNotice(tx, load, { stopId, kind }) {
 	const recipient = await recipientsOf(tx, load);
 	await enqueueNotice(
 		tx,
-		await tx.notices.create({ loadId: load.id, stopId, kind, status: "queued", recipient }),
+		await tx.notices.create({
+			loadId: load.id,
+			customerId: load.customerId,
+			stopId,
+			kind,
+			status: "queued",
+			recipient,
+		}),
 	);
 	announceLoads(tx, [load]);
 }

@@ -58,6 +58,7 @@ test("the ends of each range are accepted, and a zero is kept where a blank is d
 	const load = await assign({ reference: "R".repeat(40), ...terms({ ...edges, layover: null, tiers: [] }) });
 	assert.deepEqual(load.policy, { ...POLICY, ...edges });
 	assert.equal((await assign(terms({ freeMinutes: 0 }))).policy.freeMinutes, 0);
+	assert.equal((await assign(terms({ freeMinutes: undefined }))).policy.freeMinutes, 120);
 });
 
 test("windows, tiers and the load's cap all reach the stored price", async () => {
