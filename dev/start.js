@@ -2,7 +2,7 @@ import { spawn } from "node:child_process";
 import { networkInterfaces } from "node:os";
 import { fileURLToPath } from "node:url";
 import getPort from "get-port";
-import { eventually } from "../backend/tests/support/eventually.js";
+import { waitUntil } from "../backend/tests/support/waitUntil.js";
 import { loadDemoCompany } from "./demo/demoCompany.js";
 import { LOGINS, PASSWORD } from "./demo/logins.js";
 import { createDatabaseIfMissing, databaseUrl } from "./postgres.js";
@@ -31,7 +31,7 @@ function startExpo(appPort, apiPort) {
 
 /** Has the web app bundled now, so that it opens at once. */
 async function warmUp(appUrl) {
-	const page = await eventually(
+	const page = await waitUntil(
 		async () => (await fetch(appUrl, { headers: { Accept: "text/html" } })).text(),
 		FIRST_BUNDLE_MS,
 	);

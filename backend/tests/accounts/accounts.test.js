@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { clearExpiredRows } from "../../services/accounts/expiredRows.js";
 import { apiClient } from "../support/apiClient.js";
 import { newCarrier, newLogin } from "../support/carrier.js";
-import { eventually } from "../support/eventually.js";
+import { waitUntil } from "../support/waitUntil.js";
 import { listen } from "../support/listen.js";
 import { mailedResetCode } from "../support/resetCode.js";
 import { testServer } from "../support/testServer.js";
@@ -42,7 +42,7 @@ test("signing out ends the session, its socket and the pushes to its own phone",
 	await driver.post("/auth/signout");
 	assert.equal(await statusOf(driver), 401);
 	assert.equal(await pushTokenOf(driver), null);
-	await eventually(() => socket.disconnected);
+	await waitUntil(() => socket.disconnected);
 });
 
 test("a session in use is renewed, and one left idle expires and is cleared", async () => {
@@ -88,7 +88,7 @@ test("a new password ends the other sessions and their sockets, and keeps this o
 	await other.patch("/me/phone", { pushToken: "lost-phone" });
 	assert.equal((await change(driver.password)).status, 204);
 	assert.equal(await pushTokenOf(driver), null);
-	await eventually(() => there.socket.disconnected);
+	await waitUntil(() => there.socket.disconnected);
 	assert.deepEqual([await statusOf(driver), await statusOf(other), here.socket.connected], [200, 401, true]);
 	assert.equal((await signIn(driver.user.email, driver.password)).status, 401);
 	assert.equal((await signIn(driver.user.email, password)).status, 200);
@@ -108,7 +108,7 @@ test("a mailed code resets its own account's password once, and ends every sessi
 
 	const { body } = await reset({ code: code.toLowerCase() });
 	assert.deepEqual([await statusOf(apiClient(url, body.token)), await statusOf(driver)], [200, 401]);
-	await eventually(() => socket.disconnected);
+	await waitUntil(() => socket.disconnected);
 	for (const used of [code, spare]) assert.deepEqual(refusal(await reset({ code: used })), [400, "code"]);
 	assert.equal((await signIn(email, password)).status, 200);
 });

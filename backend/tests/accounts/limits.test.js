@@ -7,7 +7,7 @@ import { promisify } from "node:util";
 import { readSettings } from "../../config/settings.js";
 import { apiClient } from "../support/apiClient.js";
 import { newCarrier, newLogin } from "../support/carrier.js";
-import { eventually } from "../support/eventually.js";
+import { waitUntil } from "../support/waitUntil.js";
 import { listen } from "../support/listen.js";
 import { startMailbox } from "../support/mailbox.js";
 import { mailedResetCode } from "../support/resetCode.js";
@@ -106,7 +106,7 @@ test("with no mail server, the operator resets a password", async t => {
 	});
 	assert.equal(user.id, driver.user.id);
 	assert.equal((await driver.send("GET", "/me")).status, 401);
-	await eventually(() => socket.disconnected);
+	await waitUntil(() => socket.disconnected);
 });
 
 test("the fullest log holds no token, password or code", async () => {
@@ -122,7 +122,7 @@ test("the fullest log holds no token, password or code", async () => {
 	const { token } = await driver.post("/auth/reset", reset);
 	await dispatcher.delete(`/keys/${key.id}`);
 
-	await eventually(() => proxied.output().includes("/keys/:id"));
+	await waitUntil(() => proxied.output().includes("/keys/:id"));
 	const secrets = [
 		code,
 		driver.password,

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { apiClient } from "../support/apiClient.js";
 import { newCarrier, newLogin, signUp } from "../support/carrier.js";
-import { eventually } from "../support/eventually.js";
+import { waitUntil } from "../support/waitUntil.js";
 import { listen } from "../support/listen.js";
 import { testServer } from "../support/testServer.js";
 
@@ -38,7 +38,7 @@ test("deactivating ends sessions and sockets at once, and reactivating brings ba
 	const { id } = member.user;
 	const { socket } = await listen(t, member);
 	await dispatcher.post(`/users/${id}/deactivate`);
-	await eventually(() => socket.disconnected);
+	await waitUntil(() => socket.disconnected);
 	assert.match((await signIn(member)).body.message, /deactivated/);
 	assert.deepEqual(await idsAt("/users?status=deactivated"), [id]);
 	assert.ok(!(await idsAt("/users")).includes(id));

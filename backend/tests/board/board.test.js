@@ -4,7 +4,7 @@ import { scopeOf } from "../../models/scope.js";
 import { addCustomersByName } from "../../services/customers/customerService.js";
 import { reviewLoadMail } from "../../services/notices/mailReview.js";
 import { MAGNOLIA, minutesAgo, newCarrier, POLICY } from "../support/carrier.js";
-import { eventually } from "../support/eventually.js";
+import { waitUntil } from "../support/waitUntil.js";
 import { testServer } from "../support/testServer.js";
 
 const { url, sql, mailbox, pushes, hurryJobs } = await testServer();
@@ -68,7 +68,7 @@ test("a phone is listed until it has the load and can track, and its driver can 
 
 	await dispatcher.post(`/loads/${load.id}/remind`);
 	assert.match((await mailbox.next(driver.user.email)).text, /^Background location off/);
-	await eventually(() =>
+	await waitUntil(() =>
 		pushes.some(({ title }) => title === `Your phone can't track load ${load.reference}`),
 	);
 
@@ -137,7 +137,7 @@ test("dispatchers who want reminders get each once, and none about what is long 
 	await Promise.all(
 		[waiting, waiting, longPast, closed].map(({ id }) => reviewLoadMail(company, { loadId: id })),
 	);
-	await eventually(
+	await waitUntil(
 		async () => !(await sql("SELECT FROM graphile_worker.jobs WHERE task_identifier = 'deliverMail'")).length,
 	);
 

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { minutesAgo, newCarrier, newLogin } from "../support/carrier.js";
-import { eventually } from "../support/eventually.js";
+import { waitUntil } from "../support/waitUntil.js";
 import { testServer } from "../support/testServer.js";
 
 const { url, sql, mailbox, hurryJobs } = await testServer();
@@ -26,7 +26,7 @@ const runOutOfFreeTime = load =>
 
 // Adding any job wakes the queue, which would otherwise sleep between a failing mail's tries.
 const wakeQueue = () => sql("SELECT graphile_worker.add_job('nothing', job_key => 'wake')");
-const afterJobs = check => eventually(() => hurryJobs().then(wakeQueue).then(check));
+const afterJobs = check => waitUntil(() => hurryJobs().then(wakeQueue).then(check));
 const logOf = async load =>
 	(await driver.get(`/loads/${load.id}`)).notices.map(({ kind, status }) => `${kind} ${status}`).join(", ");
 const logBecomes = (load, log) => afterJobs(async () => (await logOf(load)) === log);

@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { paperworkRequest } from "@docktally/rules/paperworkRequest";
 import { minutesAgo, POLICY } from "../support/carrier.js";
 import { newClaimant } from "../support/claims.js";
-import { eventually } from "../support/eventually.js";
+import { waitUntil } from "../support/waitUntil.js";
 import { pdfPages } from "../support/pdfText.js";
 import { addPhoto } from "../support/photos.js";
 import { testServer } from "../support/testServer.js";
@@ -109,7 +109,7 @@ test("a request for paperwork reaches the driver by push, by mail and on a load 
 
 	const request = paperworkRequest((await driver.get("/me/loads")).items[0]);
 	assert.equal(request.body, "Your dispatcher needs a photo of the POD from Redbud Grocers DC.");
-	const push = await eventually(() =>
+	const push = await waitUntil(() =>
 		server.pushes.find(({ title }) => title === "Paperwork needed for RF-9"),
 	);
 	assert.equal(push.data.key, request.data.key);

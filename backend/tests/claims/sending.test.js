@@ -4,7 +4,7 @@ import sharp from "sharp";
 import { runtime } from "../../config/runtime.js";
 import { MAGNOLIA, newLogin } from "../support/carrier.js";
 import { newClaimant } from "../support/claims.js";
-import { eventually } from "../support/eventually.js";
+import { waitUntil } from "../support/waitUntil.js";
 import { pdfPages } from "../support/pdfText.js";
 import { addPhoto } from "../support/photos.js";
 import { testServer } from "../support/testServer.js";
@@ -22,7 +22,7 @@ test("of two sends one wins, and its packet is the same bytes whatever changes a
 	assert.deepEqual(answers.map(({ status }) => status).sort(), [200, 409]);
 
 	const mail = await server.mailbox.next(customer.email);
-	const { id } = await eventually(async () =>
+	const { id } = await waitUntil(async () =>
 		(await reread(claim)).entries.find(entry => entry.mailStatus === "sent"),
 	);
 	assert.equal(mail.messageId, `<claim.${id}@example.com>`);
@@ -45,7 +45,7 @@ test("a mail that finally fails shows on the claim, and can be sent again to ano
 	server.mailbox.down = true;
 	t.after(() => (server.mailbox.down = false));
 	const { sentAt } = await act(claim, "send");
-	await eventually(async () => (await server.hurryJobs()) && (await reread(claim)).mailFailed);
+	await waitUntil(async () => (await server.hurryJobs()) && (await reread(claim)).mailFailed);
 
 	server.mailbox.down = false;
 	const to = newLogin().email;

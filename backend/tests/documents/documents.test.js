@@ -7,7 +7,7 @@ import { test } from "node:test";
 import { MAX } from "@docktally/rules/limits";
 import sharp from "sharp";
 import { minutesAgo, newCarrier } from "../support/carrier.js";
-import { eventually } from "../support/eventually.js";
+import { waitUntil } from "../support/waitUntil.js";
 import { listen } from "../support/listen.js";
 import { addPhoto, paperSheet, photoForm } from "../support/photos.js";
 import { testServer } from "../support/testServer.js";
@@ -40,7 +40,7 @@ test("a photo is listed on its load, a completed one too, and served only to tho
 	const after = await dispatcher.get(`/loads/${load.id}`);
 	assert.deepEqual([status, document.takenAt, after.documents], [201, minutesAgo(5), [document]]);
 	assert.ok(after.updatedAt > load.updatedAt);
-	await eventually(() => changed.includes(load.id));
+	await waitUntil(() => changed.includes(load.id));
 
 	const path = `/documents/${document.id}`;
 	const photo = await dispatcher.send("GET", `${path}/photo`);
@@ -124,7 +124,7 @@ test("a load takes 20 documents however they race, and a withdrawn one makes roo
 	assert.equal((await driver.send("GET", `/documents/${first.id}/photo`)).status, 404);
 	await addPhoto(driver, stop);
 	assert.equal((await documentsAt(stop)).length, 19);
-	await eventually(() => fileCount() - before === 19 * 2);
+	await waitUntil(() => fileCount() - before === 19 * 2);
 });
 
 test("a full disk gives a 503, holds up no step, and takes the same photo once there is room", async () => {
@@ -145,7 +145,7 @@ test("an upload leaves nothing in the temporary folder, and gets a 503 where it 
 	const folder = await mkdtemp(join(usual, "docktally-spool-"));
 	process.env.TMPDIR = folder;
 	const answers = await Promise.all([upload(stop), upload(stop, { type: "Invoice" })]);
-	await eventually(async () => (await readdir(folder)).length === 0);
+	await waitUntil(async () => (await readdir(folder)).length === 0);
 	await rm(folder, { recursive: true });
 	assert.deepEqual(statusesOf([...answers, await upload(stop)]), [201, 400, 503]);
 });
@@ -158,7 +158,7 @@ test("the files of an upload that died before its row was saved are swept, and n
 	assert.equal(fileCount(), before + 2);
 	await server.hurryJobs();
 	const sweeps = "SELECT FROM graphile_worker.jobs WHERE task_identifier = 'sweepPhoto'";
-	await eventually(async () => (await server.sql(sweeps)).length === 0);
+	await waitUntil(async () => (await server.sql(sweeps)).length === 0);
 	assert.equal(fileCount(), before);
 });
 

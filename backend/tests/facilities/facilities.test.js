@@ -4,7 +4,7 @@ import { scopeOf } from "../../models/scope.js";
 import { editFacilities } from "../../services/facilities/facilityEdits.js";
 import { createFacilities } from "../../services/facilities/facilityService.js";
 import { MAGNOLIA, minutesAgo, newCarrier } from "../support/carrier.js";
-import { eventually } from "../support/eventually.js";
+import { waitUntil } from "../support/waitUntil.js";
 import { listen } from "../support/listen.js";
 import { testServer } from "../support/testServer.js";
 
@@ -87,13 +87,13 @@ test("a new name reaches open apps, and a moved fence is also pushed to the driv
 	const load = await loadAt(facility);
 	const { changed } = await listen(t, driver);
 	await edit(facility, { name: "Renamed" });
-	await eventually(() => changed.includes(load.id));
+	await waitUntil(() => changed.includes(load.id));
 	const renamed = await reread(load);
 	assert.deepEqual([renamed.stops[0].facility.name, renamed.revision], ["Renamed", 1]);
 	assert.ok(renamed.updatedAt > load.updatedAt);
 
 	await edit(facility, { radiusM: 600 });
-	await eventually(() => server.pushes.some(push => push.title === `Load ${load.reference} changed`));
+	await waitUntil(() => server.pushes.some(push => push.title === `Load ${load.reference} changed`));
 	assert.equal((await reread(load)).revision, 2);
 });
 

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { MAGNOLIA, minutesAgo, POLICY, REDBUD } from "../support/carrier.js";
-import { eventually } from "../support/eventually.js";
+import { waitUntil } from "../support/waitUntil.js";
 import { listen } from "../support/listen.js";
 import { importForm } from "../support/spreadsheets.js";
 import { testServer } from "../support/testServer.js";
@@ -153,5 +153,5 @@ test("one long file sent three times at once goes in once, with progress", async
 	const results = await Promise.all([1, 2, 3].map(() => importLoads(file)));
 	assert.deepEqual(results.map(result => result.created).sort(), [0, 0, 300]);
 	assert.deepEqual([(await list("/facilities")).length, (await list("/customers")).length], [3, 1]);
-	await eventually(() => String(progress) === "250/300,300/300");
+	await waitUntil(() => String(progress) === "250/300,300/300");
 });

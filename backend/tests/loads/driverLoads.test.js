@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { minutesAgo, newCarrier } from "../support/carrier.js";
-import { eventually } from "../support/eventually.js";
+import { waitUntil } from "../support/waitUntil.js";
 import { testServer } from "../support/testServer.js";
 
 const server = await testServer();
@@ -19,7 +19,7 @@ test("a driver is pushed each assignment, change, reassignment and cancellation,
 	await dispatcher.put(`/loads/${id}`, { ...input, driverId: other.user.id });
 	await dispatcher.post(`/loads/${id}/cancel`);
 
-	await eventually(() => server.pushes.length >= 5);
+	await waitUntil(() => server.pushes.length >= 5);
 	assert.deepEqual(server.pushes.map(({ token, title }) => `${token}: ${title}`).sort(), [
 		"first: Load RF-1 changed",
 		"first: Load RF-1 was reassigned",
@@ -35,7 +35,7 @@ test("only a load that the phone has not fetched is mailed to its driver", async
 	await driver.get("/me/loads");
 	await assign({ reference: "UNSEEN" });
 	await server.hurryJobs();
-	await eventually(async () => (await server.sql("SELECT FROM graphile_worker.jobs")).length === 0);
+	await waitUntil(async () => (await server.sql("SELECT FROM graphile_worker.jobs")).length === 0);
 
 	assert.deepEqual(
 		server.mailbox.to(driver.user.email).map(mail => mail.subject),

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { MINUTE, toIso } from "@docktally/rules/units";
 import { minutesAgo, newCarrier } from "../support/carrier.js";
-import { eventually } from "../support/eventually.js";
+import { waitUntil } from "../support/waitUntil.js";
 import { listen } from "../support/listen.js";
 import { testServer } from "../support/testServer.js";
 
@@ -88,7 +88,7 @@ test("a step reaches the sockets of dispatchers and its driver, and no one else'
 	const { id, stops } = await assign();
 	await step(stops[0], "arrive", minutesAgo(5));
 	for (const { changed } of listeners)
-		await eventually(() => changed.filter(heard => heard === id).length === 2);
+		await waitUntil(() => changed.filter(heard => heard === id).length === 2);
 	assert.deepEqual(stranger.changed, []);
 	await assert.rejects(listen(t, { url: server.url, token: "wrong" }), /unauthorized/);
 });

@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
-import { eventually } from "./eventually.js";
+import { waitUntil } from "./waitUntil.js";
 
 /** A real SMTP server on loopback that keeps what it receives. Set `down` to make it turn senders away. */
 export async function startMailbox() {
@@ -10,7 +10,7 @@ export async function startMailbox() {
 		messages: [],
 		to: address => mailbox.messages.filter(message => message.recipients.includes(address)),
 		/** Waits for the nth mail to this address. */
-		next: (address, nth = 1) => eventually(() => mailbox.to(address)[nth - 1]),
+		next: (address, nth = 1) => waitUntil(() => mailbox.to(address)[nth - 1]),
 		stop: () => new Promise(resolve => smtp.close(resolve)),
 	};
 	const smtp = new SMTPServer({

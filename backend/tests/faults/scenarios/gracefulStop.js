@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import pg from "pg";
 import { newCarrier } from "../../support/carrier.js";
-import { eventually } from "../../support/eventually.js";
+import { waitUntil } from "../../support/waitUntil.js";
 import { openSocket } from "../../support/listen.js";
 import { queuedSteps, times } from "./fleet.js";
 
@@ -20,10 +20,10 @@ export async function gracefulStop(site, count) {
 		.map(({ path, body }) => driver.post(path, body));
 	const waiting =
 		"SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
-	await eventually(async () => (await site.database.sql(waiting)).length >= count);
+	await waitUntil(async () => (await site.database.sql(waiting)).length >= count);
 
 	const exitCode = server.stop();
-	await eventually(() => !socket.connected);
+	await waitUntil(() => !socket.connected);
 	await blocker.end();
 	for (const load of await Promise.all(answers)) assert.equal(load.status, "active");
 	assert.equal(await exitCode, 0);

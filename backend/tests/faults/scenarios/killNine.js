@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { priceLoad } from "@docktally/rules/detention";
 import { newCarrier } from "../../support/carrier.js";
-import { eventually } from "../../support/eventually.js";
+import { waitUntil } from "../../support/waitUntil.js";
 import { photoForm } from "../../support/photos.js";
 import { deliver, queuedSteps, times } from "./fleet.js";
 
@@ -36,7 +36,7 @@ export async function killNine(site, kills) {
 	async function killRepeatedly() {
 		for (let kill = 0; kill < kills; kill++) {
 			const next = acknowledged + 25 + (kill % 11);
-			await eventually(() => acknowledged >= next);
+			await waitUntil(() => acknowledged >= next);
 			await server.stop("SIGKILL");
 			server = await site.start({ PORT: new URL(server.url).port });
 		}

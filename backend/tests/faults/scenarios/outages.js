@@ -2,14 +2,14 @@ import assert from "node:assert/strict";
 import { rename, rm, writeFile } from "node:fs/promises";
 import { administer } from "../../../../dev/postgres.js";
 import { newCarrier, newLogin } from "../../support/carrier.js";
-import { eventually } from "../../support/eventually.js";
+import { waitUntil } from "../../support/waitUntil.js";
 import { openSocket } from "../../support/listen.js";
 import { photoForm } from "../../support/photos.js";
 import { deliver, queuedSteps } from "./fleet.js";
 
 async function withDatabaseAway({ name, cutConnections }, during) {
 	await administer(`ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
-	await eventually(async () => (await cutConnections()).length === 0);
+	await waitUntil(async () => (await cutConnections()).length === 0);
 	await during().finally(() => administer(`ALTER DATABASE ${name} ALLOW_CONNECTIONS true`));
 }
 
@@ -28,7 +28,7 @@ export async function databaseOutages(site, count) {
 		});
 		changed.length = 0;
 		assert.equal((await deliver(driver, arrival)).events.length, 1);
-		await eventually(() => changed.includes(id));
+		await waitUntil(() => changed.includes(id));
 	}
 	await assign();
 	await site.database.hurryJobs();
@@ -57,7 +57,7 @@ export async function mailAndDiskOutages(site, count) {
 		site.mailbox.down = true;
 		const claim = await dispatcher.post("/claims", { loadId: load.id });
 		await dispatcher.post(`/claims/${claim.id}/send`);
-		await eventually(
+		await waitUntil(
 			async () =>
 				(await site.database.sql("SELECT FROM graphile_worker.jobs WHERE last_error IS NOT NULL")).length,
 		);

@@ -4,7 +4,7 @@ import { createServer } from "node:http";
 import { json } from "node:stream/consumers";
 import { apiClient } from "../../support/apiClient.js";
 import { minutesAgo, newCarrier, newLogin } from "../../support/carrier.js";
-import { eventually } from "../../support/eventually.js";
+import { waitUntil } from "../../support/waitUntil.js";
 import { openSocket } from "../../support/listen.js";
 import { deliver, queuedSteps, times } from "./fleet.js";
 
@@ -28,7 +28,7 @@ export async function twoProcesses(site, count) {
 	});
 	await driver.patch("/me/phone", { pushToken: driver.user.id });
 	const loads = await times(count, () => assign({ customerId: customer.id }));
-	await eventually(() => pushes.length >= count);
+	await waitUntil(() => pushes.length >= count);
 
 	const { changed } = await openSocket({ ...dispatcher, url: second.url });
 	for (const { stops } of loads) {
@@ -38,8 +38,8 @@ export async function twoProcesses(site, count) {
 		await deliver(apiClient(second.url, driver.token), arrival);
 	}
 
-	await eventually(() => loads.every(load => changed.includes(load.id)));
-	await eventually(
+	await waitUntil(() => loads.every(load => changed.includes(load.id)));
+	await waitUntil(
 		async () => (await site.database.hurryJobs()) && site.mailbox.to(email).length >= count,
 		120_000,
 	);
