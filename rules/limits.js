@@ -22,6 +22,7 @@ export const MAX = {
 	cents: 100_000_000,
 	tiers: 10,
 	stopsPerLoad: 50,
+	offSiteWaitsPerStop: 10,
 	documentsPerLoad: 20,
 	photoBytes: 8 * 1024 * 1024,
 	photoSidePx: 2000,
