@@ -53,7 +53,6 @@ function StopDetail({ load, stopId, onRefresh }) {
 					<StopTimers load={load} stop={stop} />
 				) : (
 					<>
-						{" "}
 						<ItemRow
 							icon="calendar-outline"
 							title={appointmentLabel(stop)}
