@@ -17,3 +17,9 @@ export const unavailable = message => new Refusal(503, message);
 
 export const tooOften = (message, waitMs) =>
 	new Refusal(429, message, { headers: { "Retry-After": Math.ceil(waitMs / 1000) } });
+
+/** Whether `error` has the SQLSTATE that migrations/012-storage-quota.sql raises. */
+export const isStorageQuotaError = error => error.parent?.code === "QUOTA";
+
+/** Whether `error` proves a rollback. After any other, such as a lost connection, the commit may have succeeded. */
+export const isRollbackCertain = error => error instanceof Refusal || isStorageQuotaError(error);

@@ -6,6 +6,7 @@ import { logger } from "./config/logger.js";
 import { migrate } from "./config/migrate.js";
 import { runtime } from "./config/runtime.js";
 import { startJobs } from "./jobs/index.js";
+import { saveStorageQuota } from "./services/accounts/companyQuotas.js";
 import { attachSockets } from "./socket.js";
 import { stopPools } from "./workers/pools.js";
 
@@ -19,6 +20,7 @@ export async function startServer({ settings, mailer, photoStore, pushSender, ap
 	const pool = plainPool(settings.DATABASE_URL, 6);
 	Object.assign(runtime, { settings, mailer, photoStore, pushSender, pool });
 	await migrate(pool);
+	await saveStorageQuota(settings);
 
 	const stopJobs = await startJobs(pool);
 	const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);

@@ -7,7 +7,7 @@ const sendJpeg =
 		res.type("jpeg").send(bytes);
 	};
 
-export const add = ({ scope, body, req }) => addDocument(scope, body, req.file.path);
+export const add = ({ scope, body, req }) => addDocument(scope, body, req.file);
 export const photo = sendJpeg("photo");
 export const thumbnail = sendJpeg("thumbnail");
 export const withdraw = ({ scope, id }) => withdrawDocument(scope, id);

@@ -1,6 +1,6 @@
 import { ConnectionError, DatabaseError, ForeignKeyConstraintError } from "sequelize";
 import { logger } from "../config/logger.js";
-import { badInput, conflict, Refusal, tooLarge, unavailable } from "../errors.js";
+import { badInput, conflict, isStorageQuotaError, Refusal, tooLarge, unavailable } from "../errors.js";
 
 // PostgreSQL's classes for a lost connection, a deadlock, exhausted resources and a shutdown.
 const PASSING_FAULT = /^(08|40|53|57|58)/;
@@ -13,6 +13,11 @@ function isDatabaseAway(error) {
 
 function toRefusal(error) {
 	if (error instanceof Refusal) return error;
+	if (isStorageQuotaError(error)) {
+		return tooLarge(
+			"The storage for new companies is full. Ask the server's operator to approve your company.",
+		);
+	}
 	if (error.status === 413) return tooLarge("That request is too large.");
 	if (error.type === "entity.parse.failed") return badInput("The request's body is not valid JSON.");
 	if (error.status >= 400 && error.status < 500) return badInput("That request could not be read.");

@@ -3,7 +3,7 @@ CREATE EXTENSION IF NOT EXISTS pg_trgm;
 CREATE TABLE companies (
 	id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
 	name text NOT NULL CHECK (name <> ''),
-	-- Whether the operator has vouched for it. Until then it is held to a stranger's limits.
+	-- Set by the operator, to exempt the company from the storage and mail quotas.
 	approved boolean NOT NULL DEFAULT false,
 	created_at timestamptz NOT NULL DEFAULT now()
 );

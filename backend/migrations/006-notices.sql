@@ -5,11 +5,11 @@ CREATE TABLE notices (
 	stop_id uuid NOT NULL,
 	kind text NOT NULL CHECK (kind IN ('warning', 'started', 'departed', 'call')),
 	status text NOT NULL CHECK (status IN ('queued', 'sent', 'failed')),
-	-- Who was billed when a mail was queued.
+	-- The load's customer when the mail was queued. NULL for a call.
 	customer_id uuid,
 	-- The addresses of a mail, or who took a call.
 	recipient text NOT NULL,
-	-- The load's contact, once their copy has gone.
+	-- The load's contact, once the SMTP server has accepted their copy.
 	copied_to text,
 	-- What was said on a call, or why a mail failed.
 	note text,

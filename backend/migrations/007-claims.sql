@@ -40,15 +40,6 @@ CREATE INDEX ON claims (company_id, sent_at, id) WHERE status IN ('sent', 'appro
 CREATE INDEX ON claims (company_id) WHERE mail_failed;
 CREATE INDEX ON claims USING gin (search_text gin_trgm_ops);
 
-CREATE FUNCTION count_packet() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-	INSERT INTO photo_usage (company_id, bytes) VALUES (NEW.company_id, NEW.packet_bytes)
-	ON CONFLICT (company_id) DO UPDATE SET bytes = photo_usage.bytes + excluded.bytes;
-	RETURN NULL;
-END $$;
-
-CREATE TRIGGER count_packet AFTER UPDATE OF packet_bytes ON claims FOR EACH ROW EXECUTE FUNCTION count_packet();
-
 -- The ledger. A row of kind 'payment' carries the cents received, negative where it undoes another.
 CREATE TABLE claim_entries (
 	id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -58,6 +49,7 @@ CREATE TABLE claim_entries (
 	cents bigint,
 	note text,
 	recipient text,
+	-- The load's contact, once the SMTP server has accepted their copy.
 	copied_to text,
 	mail_status text CHECK (mail_status IN ('queued', 'sent', 'failed')),
 	user_id uuid REFERENCES users,

@@ -36,7 +36,8 @@ export const routes = {
 	...serverRoutes,
 };
 
-const readJson = express.json({ limit: MAX.bodyBytes });
+// Any Content-Type is parsed, or a PATCH sent without one would answer 200 and change nothing.
+const readJson = express.json({ limit: MAX.bodyBytes, type: () => true });
 
 export function mountRoutes(app) {
 	for (const [name, route] of Object.entries(routes)) {

@@ -2,7 +2,10 @@ import { runtime } from "../config/runtime.js";
 import { unavailable } from "../errors.js";
 import { enqueue } from "../jobs/enqueue.js";
 import { giveBack, spend } from "./accounts/allowance.js";
-import { mailAllowances } from "./accounts/mailAllowances.js";
+import { getMailAllowances } from "./accounts/companyQuotas.js";
+
+// The retries span about three and a half hours. An alert that is older than that is stale.
+const ALERT_MAX_ATTEMPTS = 10;
 
 function requireMailer() {
 	if (!runtime.mailer) throw unavailable("This server has no mail server set up, so it can't send e-mail.");
@@ -12,12 +15,12 @@ function requireMailer() {
 /** Refuses an action that must send mail when the scope's company can't. Call it before the transaction. */
 export async function requireMail(scope) {
 	requireMailer();
-	const allowances = await mailAllowances(scope, "outside");
+	const allowances = await getMailAllowances(scope, "outside");
 	await spend(allowances);
 	await giveBack(allowances);
 }
 
-async function audienceOf(scope, { to, cc, bcc }) {
+async function findAudience(scope, { to, cc, bcc }) {
 	const email = [to, cc, bcc]
 		.flat()
 		.filter(Boolean)
@@ -25,13 +28,17 @@ async function audienceOf(scope, { to, cc, bcc }) {
 	return (await scope.users.count({ where: { email } })) === email.length ? "team" : "outside";
 }
 
-/** Sends a nodemailer message now, out of the company's allowance. Only jobs call this, since they are retried. */
-export async function deliverMail(scope, message) {
+/**
+ * Sends a nodemailer message now, counted against the company's quota. Only jobs call this, since they are retried.
+ * Resolves to the errors for the recipients that the SMTP server rejected, and rejects if it accepted none.
+ */
+export async function deliverMail(scope, message, { audience } = {}) {
 	const mailer = requireMailer();
-	const allowances = await mailAllowances(scope, await audienceOf(scope, message));
+	const allowances = await getMailAllowances(scope, audience ?? (await findAudience(scope, message)));
 	await spend(allowances);
 	try {
-		await mailer.send(message);
+		const { rejectedErrors = [] } = await mailer.send(message);
+		return rejectedErrors;
 	} catch (error) {
 		await giveBack(allowances);
 		throw error;
@@ -39,4 +46,5 @@ export async function deliverMail(scope, message) {
 }
 
 /** Queues a nodemailer message in the scope's transaction. */
-export const queueMail = (scope, message) => enqueue(scope, [{ task: "deliverMail", payload: message }]);
+export const queueMail = (scope, message) =>
+	enqueue(scope, [{ task: "deliverMail", payload: message, maxAttempts: ALERT_MAX_ATTEMPTS }]);

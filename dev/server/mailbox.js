@@ -3,7 +3,12 @@ import { Router } from "express";
 const messages = [];
 
 /** Keeps each mail for /dev/mail to show, and sends none. */
-export const pretendMailer = { send: async message => messages.push(message) };
+export const pretendMailer = {
+	async send(message) {
+		messages.push(message);
+		return { rejectedErrors: [] };
+	},
+};
 
 const addresses = list =>
 	[list]

@@ -2,7 +2,7 @@ import { DAY } from "@docktally/rules/units";
 import { Op } from "sequelize";
 import { badField, notFound } from "../../errors.js";
 import { everyCompany } from "../../models/scope.js";
-import { inviteGuesses } from "./accountAllowances.js";
+import { getInviteCodeAllowances } from "./accountAllowances.js";
 import { guess } from "./allowance.js";
 import { newCode } from "./secrets.js";
 
@@ -25,7 +25,7 @@ export async function revokeInvite(scope, id) {
 
 export async function findInvite(code, address) {
 	const where = { code, ...usable() };
-	const invite = await guess(inviteGuesses(address), () => everyCompany.invites.findOne({ where }));
+	const invite = await guess(getInviteCodeAllowances(address), () => everyCompany.invites.findOne({ where }));
 	if (!invite) throw wrongCode();
 	return invite;
 }

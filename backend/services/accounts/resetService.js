@@ -4,7 +4,8 @@ import { runtime } from "../../config/runtime.js";
 import { badField, unavailable } from "../../errors.js";
 import { enqueue } from "../../jobs/enqueue.js";
 import { everyCompany, scopeOf } from "../../models/scope.js";
-import { resetGuesses, resetMails } from "./accountAllowances.js";
+import { deliverMail } from "../mailService.js";
+import { getResetCodeAllowances, resetMails } from "./accountAllowances.js";
 import { guess, spend } from "./allowance.js";
 import { replacePassword } from "./passwordService.js";
 import { hashSecret, newCode } from "./secrets.js";
@@ -28,13 +29,13 @@ export async function requestReset(email, address) {
 	]);
 }
 
-/** The code is made here, so that the queue never holds it. Anyone can ask, so it spends no company's allowance. */
+/** Generates the code inside the job, so that the queue's payload never holds it. */
 export async function mailResetCode(scope, { userId }) {
 	const { email, deactivatedAt } = await scope.users.find(userId);
 	if (deactivatedAt) return;
 	const code = newCode();
 	await scope.resetCodes.create({ userId, codeHash: hashSecret(code), expiresAt: Date.now() + HOUR });
-	await runtime.mailer.send({
+	const message = {
 		to: email,
 		subject: "Reset your Docktally password",
 		text: [
@@ -42,7 +43,8 @@ export async function mailResetCode(scope, { userId }) {
 			"Enter it in Docktally within an hour to choose a new password.",
 			"If you didn't ask for it, ignore this e-mail. Your password stays as it is.",
 		].join("\n\n"),
-	});
+	};
+	await deliverMail(scope, message, { audience: "reset" });
 }
 
 async function redeemCode(email, code) {
@@ -53,7 +55,7 @@ async function redeemCode(email, code) {
 
 /** Sets the password and signs the user in. */
 export async function resetPassword({ email, code, password }, address) {
-	const user = await guess(resetGuesses(email, address), () => redeemCode(email, code));
+	const user = await guess(getResetCodeAllowances(email, address), () => redeemCode(email, code));
 	if (!user) throw badField("code", "This code is wrong, used or expired.");
 	await replacePassword(user, password);
 	return { token: await startSession(everyCompany, user), user: userJson(user) };

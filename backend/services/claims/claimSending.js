@@ -1,6 +1,6 @@
 import { isDraft } from "@docktally/rules/claimLedger";
 import { runtime } from "../../config/runtime.js";
-import { conflict, Refusal } from "../../errors.js";
+import { conflict, isRollbackCertain } from "../../errors.js";
 import { requireMail } from "../mailService.js";
 import { storePacket } from "../packet/packetService.js";
 import { queueClaimMail } from "./claimDelivery.js";
@@ -17,8 +17,7 @@ async function freezeAndMove(scope, draft, move, work) {
 			changes,
 		}));
 	} catch (error) {
-		// Only a refusal proves that nothing was committed.
-		if (error instanceof Refusal) await runtime.photoStore.remove(changes.packetKey);
+		if (isRollbackCertain(error)) await runtime.photoStore.remove(changes.packetKey);
 		throw error;
 	}
 }

@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { documentRefusal } from "@docktally/rules/documentLimit";
 import { UniqueConstraintError } from "sequelize";
-import { conflict, Refusal } from "../../errors.js";
+import { conflict, isRollbackCertain } from "../../errors.js";
 import { afterLoadChange } from "../loads/loadChanges.js";
 import { findLoad, lockLoad, lockLoadOfStop } from "../loads/loadReader.js";
-import { checkAllowance } from "./photoAllowance.js";
-import { prepareFiles, queueSweep, readPhoto, removeFiles, writeFiles } from "./photoFiles.js";
+import { encodePhoto } from "./photoEncoding.js";
+import { getDiskUsage, queueSweep, readPhoto, removeFiles, writeFiles } from "./photoFiles.js";
 
 function documentJson(row) {
 	const { companyId, bytes, withdrawnAt, ...document } = row.get();
@@ -29,28 +29,26 @@ async function saveDocument(tx, values) {
 	const row = await tx.documents.create(values).catch(error => {
 		throw error instanceof UniqueConstraintError ? conflict("Another document has this id.") : error;
 	});
-	// The insert locked the company's total, so racing uploads can't each slip under the allowance.
-	await checkAllowance(tx, 0);
 	await noteChange(tx, load.id);
 	return row;
 }
 
 /** Adds a photo to a stop, once however often it is sent. Its files are on disk before its row exists. */
-export async function addDocument(scope, { id = randomUUID(), ...fields }, uploadPath) {
+export async function addDocument(scope, { id = randomUUID(), ...fields }, upload) {
 	const { loadId } = await scope.stops.find(fields.stopId);
 	const repeat = await scope.documents.findOne({ where: { id } });
 	if (repeat) return documentJson(repeat);
 
-	const { files, bytes } = await prepareFiles(uploadPath);
-	await checkAllowance(scope, bytes);
+	const files = await encodePhoto(upload);
+	const bytes = getDiskUsage(files);
 	const storageKey = await writeFiles(scope, loadId, files);
 	try {
 		const row = await scope.transaction(tx => saveDocument(tx, { ...fields, id, loadId, storageKey, bytes }));
 		if (row.storageKey !== storageKey) await removeFiles(storageKey);
 		return documentJson(row);
 	} catch (error) {
-		// After any other failure the commit may have gone through, so the files are left to the sweep.
-		if (error instanceof Refusal) await removeFiles(storageKey);
+		// Otherwise the sweepPhoto job removes the files, unless the row was committed.
+		if (isRollbackCertain(error)) await removeFiles(storageKey);
 		throw error;
 	}
 }
@@ -60,11 +58,21 @@ export async function findPhoto(scope, id, size) {
 	return readPhoto(storageKey, size);
 }
 
+async function checkWithdrawable(tx, { claim }, documentId) {
+	if (!claim) return;
+	const { frozen } = await tx.wholeCompany.claims.find(claim.id, { attributes: ["frozen"] });
+	if (frozen?.load.documents.some(({ id }) => id === documentId)) {
+		throw conflict(
+			`This photo went out with claim ${claim.number}. A dispatcher must void that claim first.`,
+		);
+	}
+}
+
 /** The row stays, so that a late repeat of the upload doesn't bring the photo back. */
 export const withdrawDocument = (scope, id) =>
 	scope.transaction(async tx => {
 		const { loadId, storageKey } = await tx.documents.find(id);
-		await lockLoad(tx, loadId);
+		await checkWithdrawable(tx, await lockLoad(tx, loadId), id);
 		await tx.documents.update({ withdrawnAt: new Date() }, { id, withdrawnAt: null });
 		await queueSweep(tx, { loadId, storageKey });
 		await noteChange(tx, loadId);

@@ -2,9 +2,8 @@ import { randomUUID } from "node:crypto";
 import { HOUR } from "@docktally/rules/units";
 import { logger } from "../../config/logger.js";
 import { runtime } from "../../config/runtime.js";
-import { badField, tooLarge, unavailable } from "../../errors.js";
+import { unavailable } from "../../errors.js";
 import { enqueue } from "../../jobs/enqueue.js";
-import { offThread } from "../../workers/pools.js";
 
 const DISK_BLOCK_BYTES = 4096;
 const SIZES = ["photo", "thumbnail"];
@@ -21,14 +20,9 @@ export const storageFault = message => err => {
 	throw unavailable(message);
 };
 
-/** The files to keep for an upload, and the `bytes` that they will take up. Refuses all but a sound JPEG. */
-export async function prepareFiles(uploadPath) {
-	const { files, unreadable, oversized } = await offThread("photo", uploadPath);
-	if (unreadable) throw badField("photo", unreadable);
-	if (oversized) throw tooLarge(oversized);
-	const blocks = SIZES.reduce((sum, size) => sum + Math.ceil(files[size].length / DISK_BLOCK_BYTES), 0);
-	return { files, bytes: blocks * DISK_BLOCK_BYTES };
-}
+/** The bytes that `{photo, thumbnail}` occupy, rounded up to whole disk blocks. */
+export const getDiskUsage = files =>
+	SIZES.reduce((sum, size) => sum + Math.ceil(files[size].length / DISK_BLOCK_BYTES) * DISK_BLOCK_BYTES, 0);
 
 export const removeFiles = storageKey =>
 	Promise.all(SIZES.map(size => runtime.photoStore.remove(keyOf(storageKey, size))));

@@ -3,7 +3,6 @@ import { packetName } from "@docktally/rules/claimLedger";
 import pLimit from "p-limit";
 import { runtime } from "../../config/runtime.js";
 import { offThread } from "../../workers/pools.js";
-import { checkAllowance } from "../documents/photoAllowance.js";
 import { storageFault } from "../documents/photoFiles.js";
 import { packetPhotos } from "./packetPhotos.js";
 
@@ -34,7 +33,6 @@ export const packetOf = async (scope, claim) => ({
 export async function storePacket(scope, claim) {
 	const packetKey = `${claim.companyId}/claims/${claim.number}-${randomUUID()}.pdf`;
 	const content = await buildPacket(scope, claim);
-	await checkAllowance(scope, content.length);
 	await runtime.photoStore.write(packetKey, content).catch(storageFault(UNSAVED));
 	return { packetKey, packetBytes: content.length };
 }

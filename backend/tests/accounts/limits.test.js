@@ -79,6 +79,12 @@ test("a reset code takes five guesses, which don't spoil it for its owner", asyn
 	assert.equal((await from("203.0.113.2", "/auth/reset", reset)).status, 200);
 });
 
+test("guesses at one account's reset code are limited across IP addresses", async () => {
+	const body = { ...newLogin(), code: "AAAAAAAA" };
+	const sendGuess = index => from(`192.0.2.${index}`, "/auth/reset", body);
+	assert.deepEqual(await tally(25, sendGuess), { 400: 20, 429: 5 });
+});
+
 test("a server closed to new companies still takes invites", async () => {
 	const signUp = fields =>
 		apiClient(bare.url).send("POST", "/auth/signup", { ...newLogin(), name: "New", ...fields });
@@ -145,4 +151,11 @@ test("by default the server listens on loopback and trusts no proxy, and it can'
 	const trusting = value => readSettings({ DATABASE_URL, TRUST_PROXY: value }).TRUST_PROXY;
 	assert.deepEqual(trusting("loopback, 10.0.0.0/8"), ["loopback", "10.0.0.0/8"]);
 	assert.throws(() => trusting("true"), /TRUST_PROXY.*number of proxies/);
+});
+
+test("SMTP_URL without a valid MAIL_FROM is a settings error", () => {
+	for (const MAIL_FROM of [undefined, "Docktally"]) {
+		const environment = { DATABASE_URL, ...mailbox.settings, MAIL_FROM };
+		assert.throws(() => readSettings(environment), /MAIL_FROM: .*sender's address/);
+	}
 });

@@ -17,7 +17,7 @@ const packetsOf = claim =>
 test("of two sends one wins, and its packet is the same bytes whatever changes afterwards", async () => {
 	const { dispatcher, driver, customer, draft, attempt, reread, pdf } = await newClaimant(server.url);
 	const claim = await draft({ customerReference: "NL-5512", contactEmail: "rep@example.com" });
-	const photo = await addPhoto(driver, claim.load.stops[0]);
+	await addPhoto(driver, claim.load.stops[0]);
 	const answers = await Promise.all([attempt(claim, "send"), attempt(claim, "send")]);
 	assert.deepEqual(answers.map(({ status }) => status).sort(), [200, 409]);
 
@@ -30,7 +30,6 @@ test("of two sends one wins, and its packet is the same bytes whatever changes a
 	assert.equal(mail.replyTo.value[0].address, dispatcher.user.email);
 	assert.match(mail.text, /^Claim 1001: \$15\.00 is due for detention on load NL-5512\./);
 
-	await dispatcher.delete(`/documents/${photo.id}`);
 	await dispatcher.patch("/company", { name: "Renamed Freight" });
 	await dispatcher.patch(`/loads/${claim.loadId}/billing`, { customerId: null });
 	assert.deepEqual(await pdf(claim), mail.attachments[0].content);
@@ -73,13 +72,14 @@ test("with no address, disk or mail server the claim stays a draft, and marking 
 	assert.match((await pdfPages(await pdf(claim)))[0], /AMOUNT DUE \$15\.00/);
 });
 
-test("packets count against the company's room on the disk", async () => {
-	const { draft, act, attempt } = await newClaimant(server.url);
-	const { companyId, packetBytes } = await act(await draft(), "mark-sent");
-	const [usage] = await server.sql("SELECT bytes FROM photo_usage WHERE company_id = $1", [companyId]);
-	assert.equal(Number(usage.bytes), packetBytes);
-	await server.sql("UPDATE photo_usage SET bytes = 1e15 WHERE company_id = $1", [companyId]);
-	assert.equal((await attempt(await draft(), "mark-sent")).status, 413);
+test("a photo in a sent claim can be withdrawn only after the claim is voided", async () => {
+	const { driver, draft, act } = await newClaimant(server.url);
+	const claim = await draft();
+	const path = `/documents/${(await addPhoto(driver, claim.load.stops[0])).id}`;
+	await act(claim, "mark-sent");
+	assert.equal((await driver.send("DELETE", path)).status, 409);
+	await act(claim, "status", { status: "void" });
+	assert.equal((await driver.send("DELETE", path)).status, 204);
 });
 
 test("the first page has the carrier, where to pay and the working, in Latin and Cyrillic scripts", async () => {

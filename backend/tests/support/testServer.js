@@ -35,5 +35,14 @@ export async function testServer(variables) {
 
 	const { sql, hurryJobs } = database;
 	const url = `http://127.0.0.1:${port}`;
-	return { url, nobody: apiClient(url), sql, hurryJobs, mailbox, photoStore, pushes };
+	return {
+		url,
+		databaseUrl: database.url,
+		nobody: apiClient(url),
+		sql,
+		hurryJobs,
+		mailbox,
+		photoStore,
+		pushes,
+	};
 }
