@@ -45,7 +45,7 @@ BEGIN
 			iso(taken_at) AS "takenAt", iso(uploaded_at) AS "uploadedAt", 'done' AS "uploadState"
 		FROM documents WHERE load_id = l.id AND withdrawn_at IS NULL ORDER BY taken_at, uploaded_at) document) AS documents,
 		ARRAY(SELECT row_to_json(notice) FROM (SELECT
-			id, stop_id AS "stopId", kind, status, recipient, note, iso(sent_at) AS "sentAt"
+			id, stop_id AS "stopId", customer_id AS "customerId", kind, status, recipient, note, iso(sent_at) AS "sentAt"
 		FROM notices WHERE load_id = l.id ORDER BY coalesce(sent_at, created_at)) notice) AS notices,
 		(SELECT row_to_json(claim) FROM (
 			SELECT id, number, status FROM claims WHERE load_id = l.id AND status <> 'void'

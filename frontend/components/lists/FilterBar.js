@@ -1,16 +1,14 @@
-import { ScrollView, StyleSheet } from "react-native";
-import { Chips } from "../Chips";
+import { StyleSheet } from "react-native";
+import { FilterChips } from "../FilterChips";
 import { SearchBox } from "../forms/SearchBox";
 import { Row } from "../Layout";
 
-/** A list's SearchBox, given `search`, beside one line of Chips that scrolls sideways on a phone. */
-export const FilterBar = ({ search, ...chips }) => (
+/** A SearchBox beside FilterChips. `search` holds the SearchBox props; the rest go to FilterChips. */
+export const FilterBar = ({ search, ...chipProps }) => (
 	<Row wrap>
 		<SearchBox style={styles.search} {...search} />
-		<ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.chips}>
-			<Chips {...chips} />
-		</ScrollView>
+		<FilterChips {...chipProps} />
 	</Row>
 );
 
-const styles = StyleSheet.create({ search: { flexGrow: 1, flexBasis: 240 }, chips: { flexGrow: 0 } });
+const styles = StyleSheet.create({ search: { flexGrow: 1, flexBasis: 240 } });
