@@ -13,6 +13,8 @@ export const sequelize = new Sequelize({
 	logging: false,
 	pool: { max: 10, acquire: 20_000 },
 	define: { underscored: true, freezeTableName: true, timestamps: false },
+	// For these short queries, JIT compilation takes several times longer than execution.
+	hooks: { afterConnect: connection => connection.query("SET jit = off") },
 });
 
 export function connectDatabase(url) {

@@ -1,7 +1,6 @@
--- A load's JSON is built here and sent on unparsed. PL/pgSQL keeps each plan for the life of a connection.
-CREATE OR REPLACE FUNCTION load_json(l loads) RETURNS text LANGUAGE plpgsql STABLE AS $$
-BEGIN
-	RETURN (SELECT row_to_json(shape) FROM (SELECT
+-- The one definition of a load's JSON. It returns one row; SETOF lets PostgreSQL inline it into its callers.
+CREATE OR REPLACE FUNCTION build_load_json(l loads) RETURNS SETOF text LANGUAGE sql STABLE AS $$
+	SELECT row_to_json(shape)::text FROM (SELECT
 		l.id, l.company_id AS "companyId", l.reference, l.status, l.revision, l.policy,
 		l.driver_id AS "driverId",
 		(SELECT row_to_json(driver) FROM (SELECT id, name, tracking FROM users WHERE id = l.driver_id) driver) AS driver,
@@ -27,14 +26,21 @@ BEGIN
 				time_zone AS "timeZone", approximate, jsonb_array_length(past_fences) AS "fenceVersion"
 			FROM facilities WHERE id = s.facility_id) facility)) AS facility
 		FROM stops s WHERE s.load_id = l.id ORDER BY s.seq) stop) AS stops
-	) shape);
+	) shape
+$$;
+
+-- One statement serialises a whole page, and PL/pgSQL caches its plan per connection.
+CREATE OR REPLACE FUNCTION build_load_page_json(page loads[]) RETURNS TABLE (load_id uuid, load_json text)
+LANGUAGE plpgsql STABLE AS $$
+BEGIN
+	RETURN QUERY SELECT l.id, (SELECT * FROM build_load_json(l)) FROM unnest(page) l;
 END $$;
 
 -- The same load with its record: events, documents, notices and claim.
 CREATE OR REPLACE FUNCTION load_detail_json(l loads) RETURNS text LANGUAGE plpgsql STABLE AS $$
 BEGIN
 	-- The two objects are joined as text, which spares parsing either.
-	RETURN (SELECT left(load_json(l), -1) || ',' || substr(row_to_json(shape)::text, 2) FROM (SELECT
+	RETURN (SELECT left(summary, -1) || ',' || substr(row_to_json(shape)::text, 2) FROM build_load_json(l) summary, (SELECT
 		ARRAY(SELECT row_to_json(event) FROM (SELECT
 			id, stop_id AS "stopId", kind, iso(e.at) AS at, source, estimated,
 			distance_m AS "distanceM", accuracy_m AS "accuracyM", mocked, fence,

@@ -3,7 +3,8 @@ import { DAY } from "@docktally/rules/units";
 import { Op } from "sequelize";
 import { everyCompany } from "../../models/scope.js";
 import { broadcast, officeRoom } from "../broadcast.js";
-import { findLoads, pageOfLoads } from "./loadReader.js";
+import { findLoadPageJson } from "./loadPage.js";
+import { findLoads } from "./loadReader.js";
 
 // Long enough to add the POD with no signal, and to be reminded of it.
 const KEPT_AFTER_CLOSING_MS = 2 * DAY;
@@ -33,8 +34,8 @@ export async function deliverLoads(scope) {
 	return loads;
 }
 
-export const pageOfHistory = (scope, paging) =>
-	pageOfLoads(scope, paging, { by: "closedAt", where: { status: "completed" } });
+export const findHistoryPageJson = (scope, paging) =>
+	findLoadPageJson(scope, { ...paging, status: "completed" }, "closed_at");
 
 export async function historyTotals(scope) {
 	const [totals] = await scope.select(

@@ -1,9 +1,6 @@
 import { literal } from "sequelize";
 import { notFound } from "../../errors.js";
 
-// The JSON comes from the functions in sql/, as text.
-const asJson = builder => ({ attributes: ["id", [literal(`${builder}(loads)`), "json"]], raw: true });
-
 /** A load with its events, documents, notices and claim, as JSON text. */
 export async function loadJson(scope, id) {
 	const [load] = await scope.select("SELECT load_detail_json(loads) AS json FROM loads WHERE id = $1", [id]);
@@ -13,27 +10,17 @@ export async function loadJson(scope, id) {
 
 export const findLoad = async (scope, id) => JSON.parse(await loadJson(scope, id));
 
-/** The loads that these findAll options pick, each with its record. */
+/** Returns the loads that match the findAll `options`, each with its events, documents, notices and claim. */
 export async function findLoads(scope, options) {
-	const rows = await scope.loads.findAll({ ...options, ...asJson("load_detail_json") });
+	const attributes = [[literal("load_detail_json(loads)"), "json"]];
+	const rows = await scope.loads.findAll({ ...options, attributes, raw: true });
 	return rows.map(row => JSON.parse(row.json));
 }
 
-/** The loads that these findAll options pick, without their records, as `{id, changedIn, json}`. */
+/** Returns `{id, changedIn, json}` for each load that matches the findAll `options`. `json` is the list shape. */
 export function findLoadRows(scope, options) {
-	const { attributes, raw } = asJson("load_json");
-	return scope.loads.findAll({ ...options, attributes: [...attributes, "changedIn"], raw });
-}
-
-/** A page of loads without their records, latest first, as JSON text. */
-export async function pageOfLoads(scope, paging, options) {
-	const page = await scope.loads.page(paging, {
-		by: "createdAt",
-		descending: true,
-		...options,
-		...asJson("load_json"),
-	});
-	return `{"items":[${page.items.map(row => row.json)}],"nextCursor":${JSON.stringify(page.nextCursor)}}`;
+	const attributes = ["id", "changedIn", [literal("(SELECT * FROM build_load_json(loads))"), "json"]];
+	return scope.loads.findAll({ ...options, attributes, raw: true });
 }
 
 async function lockWhere(tx, condition, id) {

@@ -20,7 +20,8 @@ const REPORTS = {
 	),
 	drivers: named(
 		"users",
-		`SELECT driver_id AS id, ${VISIT_TOTALS} FROM ${VISITS} JOIN loads ON loads.id = load_id
+		// A subquery forces one index lookup per stop. A join is planned as a scan of all the company's loads.
+		`SELECT (SELECT driver_id FROM loads WHERE loads.id = load_id) AS id, ${VISIT_TOTALS} FROM ${VISITS}
 		WHERE ${SETTLED} GROUP BY 1`,
 		"cents",
 	),
