@@ -1,6 +1,6 @@
 import { priceLoad } from "./detention.js";
 import { currentStop } from "./loadStatus.js";
-import { firstToldAt, noticePlan, noticesAt } from "./notices.js";
+import { getCustomerNotices, getFirstNoticeTime, noticePlan } from "./notices.js";
 import { untoldDetention } from "./officeReminders.js";
 
 /** The most loads that one request for the board's changed trucks can name. */
@@ -26,8 +26,8 @@ export function runningDetention(loads, now) {
 /** What the customer knows of a truck on site, as `{state, at?}`: told, failed, sending, due, toCall or untold. */
 export function brokerState(load, now) {
 	const stop = currentStop(load);
-	const unsent = noticesAt(load, stop).find(notice => !notice.sentAt);
-	const toldAt = firstToldAt(load, stop);
+	const unsent = getCustomerNotices(load, stop).find(notice => !notice.sentAt);
+	const toldAt = getFirstNoticeTime(load, stop);
 	if (toldAt) return { state: "told", at: toldAt };
 	if (unsent) return { state: unsent.status === "failed" ? "failed" : "sending" };
 	const [next] = noticePlan({ ...load, stops: [stop] }, now);

@@ -4,7 +4,7 @@ import { minutesLate } from "./detention.js";
 import { sourceLabel } from "./evidence.js";
 import { formatMinutes } from "./format.js";
 import { DOCUMENT_TYPES } from "./limits.js";
-import { firstToldAt } from "./notices.js";
+import { getFirstNoticeTime } from "./notices.js";
 import { hasRequiredDocument, requiredDocumentType } from "./paperwork.js";
 import { stopClock } from "./stopClock.js";
 import { MINUTE, toMs } from "./units.js";
@@ -34,7 +34,7 @@ function byGps(load, stop) {
 }
 
 function toldInTime(load, stop) {
-	const toldAt = firstToldAt(load, stop);
+	const toldAt = getFirstNoticeTime(load, stop);
 	if (!toldAt) return gap("Not told about the detention");
 	const minutes = Math.round((stopClock(load, stop).freeEndsAt - toMs(toldAt)) / MINUTE);
 	if (minutes < 0) return gap(`Told ${formatMinutes(-minutes)} after detention began`);

@@ -39,10 +39,32 @@ export const owedCents = claim => (isUnpaid(claim) ? balanceCents(claim) : 0);
 export const daysUnpaid = (claim, now) =>
 	isUnpaid(claim) ? Math.max(0, Math.floor((toMs(now) - toMs(claim.sentAt)) / DAY)) : null;
 
-function afterPayment(claim, { cents, at }) {
+function applyPayment(claim, { cents, at }) {
 	const paidCents = claim.paidCents + cents;
 	if (paidCents === claim.cents) return { status: "paid", paidCents, paidAt: at };
-	return { status: paidCents ? "partlyPaid" : "sent", paidCents, paidAt: null };
+	return { status: "partlyPaid", paidCents, paidAt: null };
+}
+
+/** The payments among a claim's `entries` that have not been undone, oldest first. */
+export function getEffectivePayments(entries) {
+	const payments = [];
+	for (const entry of entries.filter(({ kind }) => kind === "payment")) {
+		if (entry.cents > 0) payments.push(entry);
+		else payments.pop();
+	}
+	return payments;
+}
+
+// Replays the ledger without the last payment, so that an approval, dispute or write-off is restored.
+function revertLastPayment({ cents, entries }) {
+	const keptPayments = getEffectivePayments(entries).slice(0, -1);
+	const replayed = { status: "draft", cents, paidCents: 0, paidAt: null };
+	for (const entry of entries) {
+		if (entry.kind === "payment" && !keptPayments.includes(entry)) continue;
+		Object.assign(replayed, MOVES[entry.kind]?.changes?.(replayed, entry));
+	}
+	const { status, paidCents, paidAt } = replayed;
+	return { status, paidCents, paidAt };
 }
 
 const sending = {
@@ -70,10 +92,10 @@ const MOVES = {
 	payment: {
 		// Money sometimes comes after it was given up on.
 		allowed: claim => isUnpaid(claim) || (claim.status === "writtenOff" && Boolean(claim.sentAt)),
-		changes: afterPayment,
+		changes: applyPayment,
 		done: "paid",
 	},
-	paymentUndone: { allowed: claim => claim.paidCents > 0, changes: afterPayment, done: "marked unpaid" },
+	paymentUndone: { allowed: claim => claim.paidCents > 0, changes: revertLastPayment, done: "marked unpaid" },
 	writtenOff: {
 		allowed: claim => isDraft(claim) || isUnpaid(claim),
 		changes: () => ({ status: "writtenOff" }),
@@ -111,11 +133,4 @@ export const moveChanges = (claim, move) => ({
 });
 
 /** The latest payment among a claim's entries that has not been undone. */
-export function lastStandingPayment(entries) {
-	const standing = [];
-	for (const entry of entries.filter(({ kind }) => kind === "payment")) {
-		if (entry.cents > 0) standing.push(entry);
-		else standing.pop();
-	}
-	return standing.at(-1);
-}
+export const lastStandingPayment = entries => getEffectivePayments(entries).at(-1);

@@ -27,7 +27,7 @@ export const MAX = {
 	photoBytes: 8 * 1024 * 1024,
 	photoSidePx: 2000,
 	photoPixels: 50_000_000,
-	progressivePhotoPixels: 25_000_000,
+	progressivePhotoPixels: 16_000_000,
 	bodyBytes: 100 * 1024,
 	pageSize: 200,
 };

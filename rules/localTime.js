@@ -1,5 +1,4 @@
-import { TZDate } from "@date-fns/tz";
-import { toIso } from "./units.js";
+import { DAY, toIso } from "./units.js";
 
 const TIME = { hour: "numeric", minute: "2-digit" };
 const DATE = { weekday: "short", month: "short", day: "numeric" };
@@ -10,6 +9,7 @@ const STYLES = {
 	zonedTime: { ...TIME, ...ZONE },
 	day: DATE,
 	date: { month: "short", day: "numeric", year: "numeric" },
+	numeric: { month: "numeric", day: "numeric", year: "numeric", ...TIME },
 	dayTime: { ...DATE, ...TIME, ...ZONE },
 	full: { ...DATE, year: "numeric", ...TIME, ...ZONE },
 };
@@ -36,21 +36,27 @@ export function formatLocal(time, timeZone, style = "dayTime") {
 	return formatters.get(key).format(new Date(time)).replace(/\s/g, " ");
 }
 
-/** What a clock on the wall in that zone reads. The month counts from 0. */
+/**
+ * The local date and time in `timeZone`, with `month` counted from 0. Parsed from a formatted string, because
+ * @date-fns/tz needs Intl polyfills on Hermes. A phone's settings decide between 12 and 24 hours.
+ */
 export function toWallClock(time, timeZone) {
-	const local = new TZDate(new Date(time), timeZone);
-	return {
-		year: local.getFullYear(),
-		month: local.getMonth(),
-		day: local.getDate(),
-		hours: local.getHours(),
-		minutes: local.getMinutes(),
-	};
+	const formatted = formatLocal(time, timeZone, "numeric");
+	const [month, day, year, hour, minutes] = formatted.match(/\d+/g).map(Number);
+	const dayPeriod = /[AP]M/.exec(formatted)?.[0];
+	const hours = dayPeriod ? (hour % 12) + (dayPeriod === "PM" ? 12 : 0) : hour % 24;
+	return { year, month: month - 1, day, hours, minutes };
 }
 
-export function fromWallClock({ year, month, day, hours = 0, minutes = 0 }, timeZone) {
-	const parts = [year, month, day, hours, minutes];
-	return toIso((timeZone ? new TZDate(...parts, timeZone) : new Date(...parts)).getTime());
+const interpretAsUtc = ({ year, month, day, hours = 0, minutes = 0 }) =>
+	Date.UTC(year, month, day, hours, minutes);
+
+/** The ISO time of `wallClock` in `timeZone`. One that a DST change repeats or skips takes the earlier offset. */
+export function fromWallClock(wallClock, timeZone) {
+	const localMs = interpretAsUtc(wallClock);
+	const getOffsetMs = time => interpretAsUtc(toWallClock(time, timeZone)) - time;
+	const offsets = [localMs - DAY, localMs + DAY].map(getOffsetMs);
+	return toIso(localMs - (offsets.find(offset => getOffsetMs(localMs - offset) === offset) ?? offsets[0]));
 }
 
 /** "CST" */

@@ -16,15 +16,22 @@ export const NOTICE_LABELS = {
 
 export const noticesAt = (load, stop) => load.notices.filter(notice => notice.stopId === stop.id);
 
+const isForCustomer = (load, { customerId }) => !customerId || customerId === load.customer?.id;
+
+/** The stop's calls, and its mails to the load's current customer. Mails to a previous customer are excluded. */
+export const getCustomerNotices = (load, stop) =>
+	noticesAt(load, stop).filter(notice => isForCustomer(load, notice));
+
 /** When the customer first heard about this stop, by mail or by phone. */
-export const firstToldAt = (load, stop) => noticesAt(load, stop).find(notice => notice.sentAt)?.sentAt;
+export const getFirstNoticeTime = (load, stop) =>
+	getCustomerNotices(load, stop).find(notice => notice.sentAt)?.sentAt;
 
 function isOwedFinalTimes(load, stop, cents) {
 	const departure = load.events.find(({ stopId, kind }) => stopId === stop.id && kind === "depart");
 	const knownAt = stop.departedAt ? departure?.receivedAt : load.cancelledAt;
 	if (knownAt && toMs(knownAt) < toMs(load.customer.noticesSince)) return false;
 	// Whoever heard that detention had begun also hears that it came to nothing.
-	return cents > 0 || noticesAt(load, stop).some(({ kind, sentAt }) => kind === "started" && sentAt);
+	return cents > 0 || getCustomerNotices(load, stop).some(({ kind, sentAt }) => kind === "started" && sentAt);
 }
 
 // Each mail that the stop's record calls for, with the moment from which it is true.
@@ -44,7 +51,7 @@ function milestones(load, stop, { freeEndsAt, forfeited, cents }) {
 export function noticePlan(load, now) {
 	const prices = priceLoad(load).stops;
 	return load.stops.flatMap((stop, index) => {
-		const reached = Math.max(...noticesAt(load, stop).map(({ kind }) => MAILED_KINDS.indexOf(kind)));
+		const reached = Math.max(...getCustomerNotices(load, stop).map(({ kind }) => MAILED_KINDS.indexOf(kind)));
 		const mails = milestones(load, stop, prices[index]);
 		const current = mails.findLast(({ at }) => at <= now);
 		return mails
@@ -56,6 +63,7 @@ export function noticePlan(load, now) {
 
 /** Whether a mail that has waited, as for a mail server that was down, is still the one to send. */
 export function isStillDue(load, notice, now) {
+	if (!isForCustomer(load, notice)) return false;
 	const others = load.notices.filter(({ id }) => id !== notice.id);
 	return noticePlan({ ...load, notices: others }, now).some(
 		({ stopId, kind, at }) => stopId === notice.stopId && kind === notice.kind && at <= now,

@@ -1,7 +1,7 @@
 import { claimDeadline } from "./claimDeadline.js";
 import { priceLoad } from "./detention.js";
 import { currentStop } from "./loadStatus.js";
-import { firstToldAt } from "./notices.js";
+import { getFirstNoticeTime } from "./notices.js";
 import { DAY, HOUR, MINUTE } from "./units.js";
 
 // Time enough to reach the broker, even one who asks for no warning.
@@ -10,7 +10,7 @@ const SHORTEST_LEAD_MINUTES = 30;
 /** `{stop, freeEndsAt, from}` for a truck on site whose customer won't hear unless a dispatcher calls. */
 export function untoldDetention(load) {
 	const stop = currentStop(load);
-	if (!stop?.arrivedAt || load.customer?.noticesOn || firstToldAt(load, stop)) return null;
+	if (!stop?.arrivedAt || load.customer?.noticesOn || getFirstNoticeTime(load, stop)) return null;
 	const { freeEndsAt, forfeited } = priceLoad(load).stops[load.stops.indexOf(stop)];
 	const leadMs = Math.max(load.customer?.noticeLeadMinutes ?? 0, SHORTEST_LEAD_MINUTES) * MINUTE;
 	return forfeited ? null : { stop, freeEndsAt, from: freeEndsAt - leadMs };

@@ -9,7 +9,7 @@ import { accountTasks } from "./accountTasks.js";
 import { claimTasks } from "./claimTasks.js";
 import { noticeTasks } from "./noticeTasks.js";
 
-// A task is called with its company's scope, its payload and whether this is its last try.
+// A task is called with its company's scope, its payload and the number of this attempt, from 1.
 const TASKS = {
 	deliverMail,
 	sendPush,
@@ -20,10 +20,10 @@ const TASKS = {
 	...noticeTasks,
 };
 
-const inCompanyScope =
+const bindCompanyScope =
 	task =>
 	({ companyId, payload }, { job }) =>
-		task(scopeOf({ companyId }), payload, { lastTry: job.attempts >= job.max_attempts });
+		task(scopeOf({ companyId }), payload, { attempt: job.attempts });
 
 const queueLogger = new Logger(
 	() => (level, message) => logger[level === "error" ? "warn" : "debug"](message),
@@ -41,7 +41,7 @@ export async function startJobs(pool) {
 		noHandleSignals: true,
 		logger: queueLogger,
 		crontab: "17 * * * * clearExpiredRows",
-		taskList: Object.fromEntries(Object.entries(TASKS).map(([name, task]) => [name, inCompanyScope(task)])),
+		taskList: Object.fromEntries(Object.entries(TASKS).map(([name, task]) => [name, bindCompanyScope(task)])),
 	});
 	const sweep = () =>
 		pool.query(FREE_ABANDONED_JOBS).catch(err => logger.warn({ err }, "The job sweep failed"));

@@ -2,6 +2,10 @@ import { notFound } from "../errors.js";
 import { id } from "../schemas/basics.js";
 import { validate } from "../schemas/validate.js";
 
+// A client that fills a URL template sends "?status=&cursor=" for no value. An empty `q` is a valid search.
+const omitBlankFilters = query =>
+	Object.fromEntries(Object.entries(query).filter(([name, value]) => value !== "" || name === "q"));
+
 /**
  * Validates a request against its route, calls the controller with `{scope, id, query, body, req, res}`
  * and sends what it returns. A string is JSON already. Nothing is a 204, unless it answered by itself.
@@ -11,7 +15,7 @@ export const callController = route => async (req, res) => {
 	const answer = await route.controller({
 		scope: res.locals.scope,
 		id: req.params.id?.toLowerCase(),
-		query: route.query && validate(route.query, req.query),
+		query: route.query && validate(route.query, omitBlankFilters(req.query)),
 		body: route.body && validate(route.body, req.body ?? {}),
 		req,
 		res,

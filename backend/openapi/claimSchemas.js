@@ -19,7 +19,7 @@ const entry = z
 		kind: text,
 		at: time,
 		cents: z.int().nullable(),
-		...all(text.nullable(), "note", "recipient"),
+		...all(text.nullable(), "note", "recipient", "copiedTo"),
 	})
 	.meta({ id: "ClaimEntry" });
 

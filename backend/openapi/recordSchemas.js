@@ -79,6 +79,7 @@ const notice = z
 	.object({
 		...all(id, "id", "stopId"),
 		...all(text, "kind", "status", "recipient"),
+		customerId: id.nullable().describe("The customer that was mailed. Null for a call."),
 		note: text.nullable(),
 		sentAt: time.nullable(),
 	})

@@ -18,6 +18,10 @@ export const text = max => anyText(max).min(1);
 export const clearable = schema =>
 	z.preprocess(value => (value === "" ? null : value), schema.nullish()).optional();
 
+/** An optional field for which null or an empty string means the same as leaving it out. */
+export const omittable = schema =>
+	z.preprocess(value => (value === null || value === "" ? undefined : value), schema.optional()).optional();
+
 export const id = z.guid(whenGiven("That was not found.")).toLowerCase();
 
 export const name = text(MAX.nameLength);
@@ -34,11 +38,20 @@ export const cents = z
 	.min(0, "The amount can't be negative.")
 	.max(MAX.cents, `Enter at most ${formatMoney(MAX.cents)}.`);
 
-/** An ISO 8601 time with any offset, read as UTC. */
-export const time = z.iso
-	.datetime({ offset: true, abort: true, ...whenGiven("Enter a time such as 2027-01-05T14:00:00Z.") })
+// ISO 8601 also allows "08:00Z" and "-0600", which Java and strftime write.
+const toRfc3339 = value =>
+	value.replace(/(T\d\d:\d\d)(?=[Z+-])/, "$1:00").replace(/([+-]\d\d)(\d\d)$/, "$1:$2");
+
+/** An ISO 8601 time with any offset, converted to UTC. */
+export const time = z
+	.string()
+	.overwrite(toRfc3339)
+	.check(
+		z.iso.datetime({ offset: true, abort: true, ...whenGiven("Enter a time such as 2027-01-05T14:00:00Z.") }),
+	)
 	.refine(value => value >= "1900" && value < "2200", "Enter a year from 1900 to 2199.")
-	.overwrite(value => (Date.parse(value) ? toIso(value) : value));
+	.overwrite(value => (Number.isNaN(Date.parse(value)) ? value : toIso(value)))
+	.meta({ format: "date-time" });
 
 export const pageQuery = z.object({
 	limit: z.coerce.number().int().min(1).max(MAX.pageSize).default(50),

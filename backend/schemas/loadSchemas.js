@@ -1,11 +1,11 @@
 import { LOAD_STATUSES, MAX, STOP_TYPES } from "@docktally/rules/limits";
 import { z } from "zod";
-import { clearable, email, id, name, pageQuery, searchQuery, text, time } from "./basics.js";
+import { clearable, email, id, name, omittable, pageQuery, searchQuery, text, time } from "./basics.js";
 import { policySchema } from "./policySchema.js";
 
 const plannedStop = z
 	.object({
-		id: id.optional(),
+		id: omittable(id),
 		type: z.enum(STOP_TYPES),
 		facilityId: id,
 		appointmentAt: time.nullable().default(null),
@@ -38,11 +38,9 @@ export const loadBody = z.object({
 });
 
 export const newLoadBody = loadBody.extend({
-	id: z
-		.guid("Use a UUID.")
-		.toLowerCase()
-		.optional()
-		.describe("A UUID of your choosing, so that a retry makes no second load."),
+	id: omittable(z.guid("Use a UUID.").toLowerCase()).describe(
+		"A UUID of your choosing, so that a retry makes no second load.",
+	),
 });
 
 export const loadEditBody = loadBody.extend({

@@ -6,7 +6,7 @@ const minutes = z.int().min(0).max(MAX.termMinutes);
 const longMinutes = z.int().min(0).max(MAX.longTermMinutes);
 
 const tiers = z
-	.array(z.object({ afterMinutes: longMinutes.min(1), ratePerHourCents: cents }))
+	.array(z.strictObject({ afterMinutes: longMinutes.min(1), ratePerHourCents: cents }))
 	.max(MAX.tiers)
 	.superRefine((list, context) => {
 		const index = list.findIndex((tier, at) => at > 0 && tier.afterMinutes <= list[at - 1].afterMinutes);
@@ -33,7 +33,7 @@ export const policySchema = z
 		maxMinutesPerStop: longMinutes.nullish(),
 		maxCentsPerStop: cents.nullish(),
 		maxCentsPerLoad: cents.nullish(),
-		layover: z.object({ afterMinutes: longMinutes.min(1), cents }).nullish(),
+		layover: z.strictObject({ afterMinutes: longMinutes.min(1), cents }).nullish(),
 	})
 	.overwrite(withoutBlanks)
 	.meta({ id: "Policy" });

@@ -23,10 +23,14 @@ function plainWords({ code, input, expected, origin, minimum, maximum, values })
 	if (code === "invalid_value") return `Choose one of: ${values.join(", ")}.`;
 }
 
+// An omittable field that was sent as null would otherwise override a default that it is spread over.
+const omitUndefined = object =>
+	Object.fromEntries(Object.entries(object).filter(([, value]) => value !== undefined));
+
 /** The input as the schema reads it, or a 400 with a message for each wrong field. */
 export function validate(schema, input) {
 	const { data, error } = schema.safeParse(input, { error: plainWords });
-	if (!error) return data;
+	if (!error) return omitUndefined(data);
 	const fields = {};
 	for (const issue of error.issues) fields[issue.path.join(".") || "body"] ??= issue.message;
 	throw badInput("Some details need correcting.", fields);

@@ -7,7 +7,7 @@ import { getMailAllowances } from "./accounts/companyQuotas.js";
 // The retries span about three and a half hours. An alert that is older than that is stale.
 const ALERT_MAX_ATTEMPTS = 10;
 
-function requireMailer() {
+export function requireMailer() {
 	if (!runtime.mailer) throw unavailable("This server has no mail server set up, so it can't send e-mail.");
 	return runtime.mailer;
 }

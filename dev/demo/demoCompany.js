@@ -8,11 +8,12 @@ import { CARRIER, CUSTOMERS, FACILITIES } from "./places.js";
 
 /** Builds the demo company through the server's own API, unless the database has it already. */
 export async function loadDemoCompany(url, databaseUrl) {
-	if (
-		(await queryAt(databaseUrl, "SELECT FROM users WHERE email = ANY($1)", [Object.values(LOGINS).flat()]))
-			.length
-	)
-		return;
+	const emails = Object.values(LOGINS).flat();
+	const queryByEmails = sql => queryAt(databaseUrl, sql, [emails]);
+	const isDemoCompany = "id IN (SELECT company_id FROM users WHERE email = ANY($1))";
+	// Approval is the last step, so an unapproved demo was interrupted. Its logins are freed for a new one.
+	if ((await queryByEmails(`SELECT FROM companies WHERE approved AND ${isDemoCompany}`)).length) return;
+	await queryByEmails("UPDATE users SET email = NULL, deactivated_at = now() WHERE email = ANY($1)");
 
 	const join = fields => signUp(url, { password: PASSWORD, ...fields });
 	const dispatcher = await join({
@@ -46,4 +47,5 @@ export async function loadDemoCompany(url, databaseUrl) {
 	}
 	await addDemoClaims(dispatcher, finished);
 	await backdateClaims(databaseUrl, companyId);
+	await queryByEmails(`UPDATE companies SET approved = true WHERE ${isDemoCompany}`);
 }

@@ -19,23 +19,35 @@ const anyMove = fc.record({
 	cents: fc.integer({ min: 1, max: 4 }),
 });
 
-test("no run of moves overpays a claim, pays an unsent one, or loses track of a payment", () => {
+const createDraft = cents => ({ status: "draft", cents, paidCents: 0, entries: [] });
+
+function applyMove(claim, move) {
+	const entry =
+		move.kind === "paymentUndone"
+			? { kind: "payment", cents: -lastStandingPayment(claim.entries).cents }
+			: { ...move, at: "now" };
+	return {
+		...claim,
+		...moveChanges(claim, { ...entry, kind: move.kind }),
+		entries: [...claim.entries, entry],
+	};
+}
+
+test("no sequence of moves overpays a claim, pays an unsent one, or loses a payment", () => {
 	const property = fc.property(
 		fc.nat(6),
 		fc.array(anyMove, { maxLength: 30, size: "max" }),
 		(cents, moves) => {
-			const claim = { status: "draft", cents, paidCents: 0 };
-			const entries = [];
+			let claim = createDraft(cents);
 			for (const move of moves) {
 				if (moveRefusal(claim, move)) continue;
 				assert.notEqual(claim.status, "void");
-				const moved = move.kind === "paymentUndone" ? -lastStandingPayment(entries).cents : move.cents;
-				Object.assign(claim, moveChanges(claim, { ...move, cents: moved, at: "now" }));
-				if (move.kind.startsWith("payment")) entries.push({ kind: "payment", cents: moved });
+				claim = applyMove(claim, move);
 
+				const payments = claim.entries.filter(({ kind }) => kind === "payment");
 				assert.equal(
 					claim.paidCents,
-					entries.reduce((sum, entry) => sum + entry.cents, 0),
+					payments.reduce((sum, entry) => sum + entry.cents, 0),
 				);
 				assert.ok(claim.paidCents >= 0 && claim.paidCents <= cents);
 				assert.equal(claim.status === "paid", cents > 0 && claim.paidCents === cents);

@@ -20,3 +20,18 @@ test("with no zone, a wall clock is the device's own", () => {
 	const moment = "2027-01-05T14:02:00.000Z";
 	assert.equal(fromWallClock(toWallClock(moment)), moment);
 });
+
+test("midnight and noon convert in a zone with a half-hour offset", () => {
+	const getHours = time => toWallClock(time, "America/St_Johns").hours;
+	assert.deepEqual(["2027-01-05T03:30:00Z", "2027-01-05T15:30:00Z"].map(getHours), [0, 12]);
+});
+
+test("a local time that DST skips moves forward by the gap", () => {
+	const wallClock = { year: 2027, month: 2, day: 14, hours: 2, minutes: 30 };
+	assert.equal(fromWallClock(wallClock, "America/Chicago"), "2027-03-14T08:30:00.000Z");
+});
+
+test("a local time that DST repeats is its first occurrence", () => {
+	const wallClock = { year: 2027, month: 10, day: 7, hours: 1, minutes: 30 };
+	assert.equal(fromWallClock(wallClock, "America/Chicago"), "2027-11-07T06:30:00.000Z");
+});

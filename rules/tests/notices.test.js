@@ -4,7 +4,7 @@ import fc from "fast-check";
 import { brokerState, mostUrgentFirst, runningDetention } from "../board.js";
 import { priceLoad } from "../detention.js";
 import { START_BASES } from "../limits.js";
-import { isStillDue, noticePlan } from "../notices.js";
+import { getFirstNoticeTime, isStillDue, noticePlan } from "../notices.js";
 import { reminderPlan } from "../officeReminders.js";
 import { applyEvent } from "../stopOrder.js";
 import { DAY, HOUR, MINUTE, toIso, toMs } from "../units.js";
@@ -93,6 +93,18 @@ test("a warning that has waited is no longer due once detention starts or the tr
 		[isDue(onSite(), "09:45"), isDue(onSite(), "10:01"), isDue(left("09:40"), "09:45")],
 		[true, false, false],
 	);
+});
+
+test("a mail to the load's previous customer does not count as telling the current one", () => {
+	const notices = [{ ...sent("warning", "09:30"), customerId: "previous" }];
+	const load = loadWith(onSite(), { notices, customer: { id: "current" } });
+	assert.equal(getFirstNoticeTime(load, load.stops[0]), undefined);
+});
+
+test("a queued mail is no longer due once the load has another customer", () => {
+	const warning = { id: "queued", stopId: "dock", kind: "warning", customerId: "previous" };
+	const load = loadWith(onSite(), { notices: [warning], customer: { id: "current" } });
+	assert.equal(isStillDue(load, warning, ms("09:45")), false);
 });
 
 test("however late steps arrive, notices go in order, once each, only when true, and a detained stop is closed", () => {

@@ -6,6 +6,7 @@ import { hashSecret, newToken } from "./secrets.js";
 
 // Counted from a session's last use.
 const SESSION_LIFE_MS = 180 * DAY;
+const MAX_IDLE_SESSIONS = 50;
 
 const nextExpiry = () => new Date(Date.now() + SESSION_LIFE_MS);
 
@@ -47,3 +48,12 @@ export async function endAccess(tx, userId, kept = null) {
 	await endSessions(tx, userId, ids);
 	await tx.wholeCompany.resetCodes.destroy({ userId });
 }
+
+/** Bounds the rows that repeated sign-ins leave: of a user's sessions unused for two days, the latest stay. */
+export const deleteExcessSessions = () =>
+	everyCompany.select(
+		`DELETE FROM sessions USING (
+			SELECT id, row_number() OVER (PARTITION BY user_id ORDER BY expires_at DESC) FROM sessions WHERE expires_at < $1
+		) idle WHERE idle.id = sessions.id AND idle.row_number > $2`,
+		[new Date(nextExpiry() - 2 * DAY), MAX_IDLE_SESSIONS],
+	);

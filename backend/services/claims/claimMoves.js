@@ -27,9 +27,12 @@ export const moveClaim = (scope, id, move, work) =>
 		const claim = await lockClaim(tx, id);
 		checkMove(claim, move);
 		const { changes, entry } = (await work?.(tx, claim)) ?? {};
-		const made = { at: new Date(), ...move, ...entry, claimId: id, userId: tx.actor.id };
-		await tx.claims.update({ ...moveChanges(claim, made), ...changes, revision: claim.revision + 1 }, { id });
-		await tx.claimEntries.create(made);
+		const datedMove = { at: new Date(), ...move };
+		await tx.claims.update(
+			{ ...moveChanges(claim, datedMove), ...changes, revision: claim.revision + 1 },
+			{ id },
+		);
+		await tx.claimEntries.create({ ...datedMove, ...entry, claimId: id, userId: tx.actor.id });
 		await afterLoadChange(tx, await findLoad(tx, claim.loadId));
 		return findClaim(tx, id);
 	});

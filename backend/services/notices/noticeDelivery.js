@@ -2,55 +2,55 @@ import { isStillDue } from "@docktally/rules/notices";
 import { MINUTE } from "@docktally/rules/units";
 import { Refusal } from "../../errors.js";
 import { enqueue } from "../../jobs/enqueue.js";
+import { deliverCustomerMail } from "../loads/customerMail.js";
 import { afterLoadChange, announceLoads } from "../loads/loadChanges.js";
 import { findLoad, lockLoad } from "../loads/loadReader.js";
-import { loadThread } from "../loads/loadThread.js";
-import { deliverMail } from "../mailService.js";
+import { getThreadHeaders } from "../loads/loadThread.js";
 import { noticeText } from "./noticeText.js";
 import { replyAddress } from "./replyAddress.js";
 
-// The queue waits e^n seconds after the nth try. Four take half a minute, so a failure shows while there is
-// still time to phone. Ten more then cover a mail server that is away for over three hours.
-const TRIES = { queued: 4, failed: 10 };
+// The backoff is e^n seconds after attempt n. Four take half a minute, so a failure shows while there is still
+// time to phone. Ten more cover an SMTP outage of over three hours. The job's own limit is higher, so that a
+// crash during the last attempt doesn't leave the notice "queued".
+const MAX_ATTEMPTS_BY_STATUS = { queued: 4, failed: 10 };
 
-export const enqueueNotice = (tx, { id, status }, runAt) =>
-	enqueue(tx, [
-		{ task: "sendNotice", payload: { id }, key: `notice:${id}`, maxAttempts: TRIES[status], runAt },
-	]);
+export const enqueueNotice = (tx, { id }, runAt) =>
+	enqueue(tx, [{ task: "sendNotice", payload: { id }, key: `notice:${id}`, runAt }]);
 
-async function recipientsOf(scope, load) {
-	const { noticeEmail, email } = await scope.customers.find(load.customerId);
-	return [...new Set([noticeEmail ?? email, load.contactEmail].filter(Boolean))].join(", ");
+async function findNoticeAddress(scope, customerId) {
+	const { noticeEmail, email } = await scope.customers.find(customerId);
+	return noticeEmail ?? email;
 }
 
-/** Logs a notice and queues its mail, in place of any earlier one of the stop that has not gone. */
+/** Logs a notice and queues its mail, replacing any unsent notice of the stop. */
 export async function queueNotice(tx, load, { stopId, kind }) {
-	await tx.notices.destroy({ loadId: load.id, stopId, sentAt: null });
-	const recipient = await recipientsOf(tx, load);
-	await enqueueNotice(
-		tx,
-		await tx.notices.create({
-			loadId: load.id,
-			customerId: load.customerId,
-			stopId,
-			kind,
-			status: "queued",
-			recipient,
-		}),
-	);
+	const { id: loadId, customerId } = load;
+	await tx.notices.destroy({ loadId, stopId, sentAt: null });
+	const recipient = await findNoticeAddress(tx, customerId);
+	const notice = await tx.notices.create({ loadId, customerId, stopId, kind, status: "queued", recipient });
+	await enqueueNotice(tx, notice);
 	announceLoads(tx, [load]);
 }
 
-async function mailNotice(scope, load, { stopId, kind }, to) {
+/** Resolves to the notice's `recipient`, the addresses that were accepted, and a `note` if the copy was rejected. */
+async function mailNotice(scope, load, { id, stopId, kind, copiedTo }) {
 	const company = await scope.companies.find(load.companyId);
 	const replyTo = await replyAddress(scope, load.id);
-	const stop = load.stops.find(({ id }) => id === stopId);
-	await deliverMail(scope, {
-		...loadThread(load, company.name, `${kind}.${stopId}`),
+	const to = await findNoticeAddress(scope, load.customerId);
+	const stop = load.stops.find(stop => stop.id === stopId);
+	const message = {
+		...getThreadHeaders(load, company.name, `${kind}.${id}`),
 		to,
 		replyTo,
 		text: noticeText({ kind, load, stop, company, dispatcherName: replyTo?.name }),
+	};
+	const rejectedCopy = await deliverCustomerMail(scope, message, {
+		contactEmail: load.contactEmail,
+		copiedTo,
+		saveCopiedTo: address => scope.notices.update({ copiedTo: address }, { id }),
 	});
+	if (rejectedCopy) return { recipient: to, note: `The mail server refused the copy to ${rejectedCopy}.` };
+	return { recipient: [...new Set([to, load.contactEmail ?? to])].join(", "), note: null };
 }
 
 function reasonFor(error) {
@@ -79,7 +79,7 @@ const changeLog = (scope, loadId, change) =>
 	});
 
 /** Writes the mail from the record as it stands, so a retry never sends what has stopped being true. */
-export async function sendNotice(scope, { id }, { lastTry }) {
+export async function sendNotice(scope, { id }, { attempt }) {
 	const notice = await scope.notices.findOne({ where: { id, sentAt: null } });
 	if (!notice) return;
 	const load = await findLoad(scope, notice.loadId);
@@ -87,15 +87,15 @@ export async function sendNotice(scope, { id }, { lastTry }) {
 		return changeLog(scope, load.id, notices => notices.destroy({ id, sentAt: null }));
 	}
 
-	const recipient = await recipientsOf(scope, load);
+	let delivery;
 	try {
-		await mailNotice(scope, load, notice, recipient);
+		delivery = await mailNotice(scope, load, notice);
 	} catch (error) {
-		if (lastTry) return showFailure(scope, load, id, error);
-		throw error;
+		if (attempt < MAX_ATTEMPTS_BY_STATUS[notice.status]) throw error;
+		return showFailure(scope, load, id, error);
 	}
-	// A later notice may have taken this one's place while it was on its way.
-	const sent = { status: "sent", sentAt: new Date(), recipient, note: null };
+	// An upsert, because a later notice may have replaced this row during the send.
+	const sent = { status: "sent", sentAt: new Date(), ...delivery };
 	await changeLog(scope, load.id, notices =>
 		notices.bulkCreate([{ ...notice.get(), ...sent }], { updateOnDuplicate: Object.keys(sent) }),
 	);

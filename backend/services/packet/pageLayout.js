@@ -1,9 +1,5 @@
-import { createRequire } from "node:module";
 import PDFDocument from "pdfkit";
-
-// The fonts built into PDF readers lack "Ł" and Cyrillic.
-const fontFile = weight =>
-	createRequire(import.meta.url).resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`);
+import { FONT_PATHS, toPrintableText } from "./packetFonts.js";
 
 export const MARGIN = 44;
 export const WIDTH = 612 - 2 * MARGIN;
@@ -11,26 +7,25 @@ const GUTTER = 10;
 
 const COLORS = { text: "#1B1916", muted: "#5E554C", blue: "#155BDB", line: "#D9D3CB", tint: "#EDF3FE" };
 
-const style =
+const createTextStyle =
 	(font, size, color = "text") =>
-	// Only the layout breaks a line, so that no name or note can run off the page.
-	words =>
-		words && { font, size, color, text: words.normalize().replace(/[\s\p{Cc}]+/gu, " ") };
+	text =>
+		text && { font, size, color, text: toPrintableText(text) };
 
 /** Each makes one paragraph for a cell, or nothing where there are no words. */
-export const figure = style("bold", 26, "blue");
-export const title = style("bold", 15);
-export const heading = style("bold", 11);
-export const strong = style("bold", 9);
-export const body = style("regular", 9);
-export const small = style("regular", 8, "muted");
-export const label = words => style("bold", 7, "muted")(words.toUpperCase());
+export const figure = createTextStyle("bold", 26, "blue");
+export const title = createTextStyle("bold", 15);
+export const heading = createTextStyle("bold", 11);
+export const strong = createTextStyle("bold", 9);
+export const body = createTextStyle("regular", 9);
+export const small = createTextStyle("regular", 8, "muted");
+export const label = words => createTextStyle("bold", 7, "muted")(words.toUpperCase());
 
 export function newDocument(info) {
 	const margins = { top: MARGIN, left: MARGIN, right: MARGIN, bottom: MARGIN + 8 };
 	return new PDFDocument({ size: "LETTER", margins, info, lang: "en-US", font: null, bufferPages: true })
-		.registerFont("regular", fontFile("400Regular"))
-		.registerFont("bold", fontFile("700Bold"));
+		.registerFont("regular", FONT_PATHS.regular)
+		.registerFont("bold", FONT_PATHS.bold);
 }
 
 const pen = (doc, { font, size, color }) => doc.font(font).fontSize(size).fillColor(COLORS[color]);

@@ -2,7 +2,7 @@ import { eventDoubts, evidenceLine, sourceLabel } from "@docktally/rules/evidenc
 import { dotted, formatMoney } from "@docktally/rules/format";
 import { appointmentLabel, STOP_TYPE_LABELS } from "@docktally/rules/labels";
 import { formatLocal } from "@docktally/rules/localTime";
-import { NOTICE_LABELS, noticesAt } from "@docktally/rules/notices";
+import { getCustomerNotices, NOTICE_LABELS } from "@docktally/rules/notices";
 import { stopClock } from "@docktally/rules/stopClock";
 import { stepAt } from "@docktally/rules/claimChecks";
 import { stopTimeline } from "@docktally/rules/timeline";
@@ -56,10 +56,10 @@ function drawWorking(doc, load, stop) {
 }
 
 function drawNotices(doc, load, stop) {
-	const sent = noticesAt(load, stop).filter(notice => notice.sentAt);
+	const sent = getCustomerNotices(load, stop).filter(notice => notice.sentAt);
 	if (sent.length) section(doc, "Notices given");
 	for (const { kind, sentAt, recipient, note } of sent) {
-		const to = [body(`To ${recipient}`), small(note)];
+		const to = [body(`To ${recipient}`), kind === "call" && small(note)];
 		row(doc, [body(NOTICE_LABELS[kind]), strong(localAt(stop)(sentAt)), to], NOTICE_COLUMNS);
 	}
 }

@@ -52,7 +52,6 @@ function drawParties(doc, { company, customer, load }, contact) {
 		cells.map(([name, paragraphs]) => [label(name), ...paragraphs]),
 	);
 	if (contact) row(doc, [small(`Questions: ${dotted(contact.name, contact.email, company.phone)}`)]);
-	doc.y += 10;
 }
 
 function drawSupport(doc, claim, at) {
@@ -72,9 +71,10 @@ export function drawSummary(doc, { claim, load, contact, at }) {
 	drawLetterhead(doc, claim, at);
 	drawAmount(doc, claim);
 	drawParties(doc, claim, contact);
-	drawStopTable(doc, load);
+	// Before the stops, so that the terms are on the first page however many stops are billed.
 	section(doc, "Terms");
-	row(doc, [body(policySentence(load.policy))]);
+	row(doc, [body(policySentence(load.policy))], { after: 12 });
+	drawStopTable(doc, load);
 	drawCorrections(doc, claim);
 	drawSupport(doc, claim, at);
 }

@@ -60,6 +60,27 @@ test("a session in use is renewed, and one left idle expires and is cleared", as
 	assert.equal(await statusOf(dispatcher), 200);
 });
 
+test("the hourly cleanup keeps a user's active sessions and 50 idle ones", async () => {
+	const { user } = await hire("driver");
+	await sql(
+		`INSERT INTO sessions (company_id, user_id, token_hash, expires_at)
+		SELECT $1, $2, gen_random_uuid(), now() + '100 days' FROM generate_series(1, 60)`,
+		[user.companyId, user.id],
+	);
+	await clearExpiredRows();
+	assert.equal((await sql("SELECT FROM sessions WHERE user_id = $1", [user.id])).length, 51);
+});
+
+test("the hourly cleanup deletes only the jobs that have no attempt left", async () => {
+	for (const attempts of [1, 2]) {
+		const [{ id }] = await sql("SELECT id FROM graphile_worker.add_job('unknownTask', max_attempts => 2)");
+		await sql("SELECT graphile_worker.reschedule_jobs($1, attempts => $2)", [[id], attempts]);
+	}
+	await clearExpiredRows();
+	const jobs = await sql("SELECT attempts FROM graphile_worker.jobs WHERE task_identifier = 'unknownTask'");
+	assert.deepEqual(jobs, [{ attempts: 1 }]);
+});
+
 test("a profile can be edited, its e-mail address only with the password, and its role not at all", async () => {
 	const driver = await hire("driver");
 	const edited = await driver.patch("/me", { name: "Bo Reyes", remindersOn: false, role: "dispatcher" });

@@ -55,7 +55,7 @@ test("a detained stop sends three notices in one thread, each once, with replies
 	const mails = mailbox.to(customer.noticeEmail);
 	assert.deepEqual(
 		mails.map(mail => mail.messageId),
-		["warning", "started", "departed"].map(kind => `<${kind}.${stop.id}@example.com>`),
+		(await driver.get(`/loads/${load.id}`)).notices.map(({ kind, id }) => `<${kind}.${id}@example.com>`),
 	);
 	for (const mail of mails) {
 		assert.equal(mail.subject, `Detention on load NL-88213 (Ridgeway Freight ${load.reference})`);
@@ -124,6 +124,40 @@ test("a mail that keeps failing is shown, and can be tried again", async () => {
 	await logBecomes(load, "warning sent");
 	assert.deepEqual((await dispatcher.get("/board")).needs.failedNotices, []);
 	assert.equal((await dispatcher.send("POST", `/notices/${failure.id}/retry`)).status, 409);
+});
+
+test("a notice fails if the customer's address is rejected, and its retries don't repeat the contact's copy", async () => {
+	const customer = await addCustomer();
+	const contactEmail = newLogin().email;
+	mailbox.rejectedRecipients.add(customer.email);
+	const load = await truckOnSite(130, customer, { contactEmail });
+	await logBecomes(load, "started failed");
+
+	mailbox.rejectedRecipients.clear();
+	await logBecomes(load, "started sent");
+	assert.deepEqual([mailbox.to(customer.email).length, mailbox.to(contactEmail).length], [1, 1]);
+});
+
+test("a notice whose copy is rejected is logged as sent to the customer only", async () => {
+	const customer = await addCustomer();
+	const contactEmail = newLogin().email;
+	mailbox.rejectedRecipients.add(contactEmail);
+	const load = await truckOnSite(130, customer, { contactEmail });
+	await logBecomes(load, "started sent");
+	const [{ recipient, note }] = (await dispatcher.get(`/loads/${load.id}`)).notices;
+	assert.deepEqual(
+		[recipient, note],
+		[customer.email, `The mail server refused the copy to ${contactEmail}.`],
+	);
+});
+
+test("a customer who replaces another on a load gets the current notice", async () => {
+	const load = await truckOnSite(130, await addCustomer());
+	await logBecomes(load, "started sent");
+	const replacement = await addCustomer();
+	await dispatcher.patch(`/loads/${load.id}/billing`, { customerId: replacement.id });
+	await logBecomes(load, "started sent, started sent");
+	assert.match(mailbox.to(replacement.email)[0].text, /^Detention at Magnolia Cold Storage started/);
 });
 
 test("once the mail server is back, only what is still true goes out", async () => {

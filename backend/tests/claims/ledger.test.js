@@ -81,3 +81,13 @@ test("the ledger ages, filters, searches, pages and exports text as text", async
 		[["1002", "'=1+95", "95", "15.00"]],
 	);
 });
+
+test("undoing a payment restores the status that the claim had without it", async () => {
+	const { draft, act } = await newClaimant(server.url);
+	for (const status of ["approved", "disputed", "writtenOff"]) {
+		const claim = await act(await draft(), "mark-sent");
+		await act(claim, "status", { status });
+		await act(claim, "payments", { cents: 500 });
+		assert.equal((await act(claim, "undo-payment")).status, status);
+	}
+});

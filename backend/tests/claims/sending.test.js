@@ -53,6 +53,15 @@ test("a mail that finally fails shows on the claim, and can be sent again to ano
 	assert.equal((await server.mailbox.next(to)).attachments[0].filename, "detention-claim-1001.pdf");
 });
 
+test("a claim's mail fails if the customer's address is rejected, even when the contact's is accepted", async () => {
+	const { customer, draft, act, reread } = await newClaimant(server.url);
+	server.mailbox.rejectedRecipients.add(customer.email);
+	const claim = await act(await draft({ contactEmail: "rep@example.com" }), "send");
+	await waitUntil(async () => (await reread(claim)).mailFailed);
+	const { mailStatus, copiedTo } = (await reread(claim)).entries.at(-1);
+	assert.deepEqual([mailStatus, copiedTo], ["failed", "rep@example.com"]);
+});
+
 test("with no address, disk or mail server the claim stays a draft, and marking it sent needs no mail", async t => {
 	const { draft, act, attempt, reread, pdf } = await newClaimant(server.url);
 	const claim = await draft({ customerId: null });
@@ -109,6 +118,12 @@ test("the first page has the carrier, where to pay and the working, in Latin and
 		expected.filter(words => !first.includes(words)),
 		[],
 	);
+});
+
+test("the packet transliterates characters that its font lacks, and omits emoji", async () => {
+	const { dispatcher, draft, pdf } = await newClaimant(server.url);
+	await dispatcher.patch("/company", { name: "🚚 深圳 Freight 👍🏽 Inc" });
+	assert.match((await pdfPages(await pdf(await draft())))[0], /^\s?ShenZhen Freight Inc/);
 });
 
 test("20 photos of pure noise still fit a 10 MB mail", async () => {

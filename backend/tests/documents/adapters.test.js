@@ -8,6 +8,15 @@ import { json } from "node:stream/consumers";
 import { test } from "node:test";
 import { diskPhotoStore } from "../../adapters/diskPhotoStore.js";
 import { relayPushSender } from "../../adapters/relayPushSender.js";
+import { smtpMailer } from "../../adapters/smtpMailer.js";
+import { startMailbox } from "../support/mailbox.js";
+
+test("the mailer delivers to a loopback relay that has a self-signed certificate", async t => {
+	const mailbox = await startMailbox({ disabledCommands: [], logger: false });
+	t.after(mailbox.stop);
+	await smtpMailer(mailbox.settings).send({ to: "ap@example.com", text: "Hello" });
+	assert.equal(mailbox.to("ap@example.com").length, 1);
+});
 
 test("the relay is posted each push as JSON, and its refusal or absence fails the job", async t => {
 	const posts = [];
