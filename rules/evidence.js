@@ -17,7 +17,7 @@ export function sourceLabel({ source, estimated, corrected }) {
 /** Why a step's time is an estimate. */
 export const estimateNote = ({ kind }) =>
 	kind === "depart"
-		? "Estimated from the last sign of being on site"
+		? "Estimated, since the phone missed the exit"
 		: "Estimated from the first GPS fix on site";
 
 /** "85 m from the pin · ±8 m · 300 m fence", or "" for a step with no fix. */

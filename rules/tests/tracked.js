@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { applyEvent, eventRefusal } from "../stopOrder.js";
 import { dueStep } from "../tracker/steps.js";
-import { NO_TRACK, observe, present } from "../tracker/track.js";
+import { addObservations, flushBuffer, NO_TRACK } from "../tracker/track.js";
 import { watchesOf } from "../tracker/watches.js";
 import { at, makeLoad } from "./loadFixtures.js";
 import { stepLine, stopAt } from "./trackFixtures.js";
@@ -23,13 +23,13 @@ export function tracked(happenings, loads = [loadTo(stopAt("dock", 0))]) {
 		loads = loads.with(loads.indexOf(load), { ...applyEvent(load, event), events: [...load.events, event] });
 	}
 
-	const nextStep = (watches = watchesOf(loads)) => dueStep(present(track, watches), watches);
+	const nextStep = (watches = watchesOf(loads)) => dueStep(flushBuffer(track, watches), watches);
 
 	for (const happening of happenings.flat()) {
 		if (happening.kind) record(happening);
 		else {
 			now = Math.max(now, happening.heardAt ?? happening.at);
-			track = observe(track, [happening], watchesOf(loads), now);
+			track = addObservations(track, [happening], watchesOf(loads), now);
 		}
 		for (let step; (step = nextStep());) record(step);
 	}

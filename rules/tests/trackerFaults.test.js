@@ -79,6 +79,65 @@ test("the same wrong hotspot twice does not close the stop", () => {
 	assert.deepEqual(tracked(fixes), ["dock arrive 08:00:00 gps"]);
 });
 
+test("a two-minute burst on the pin does not open a stop for a truck on the highway", () => {
+	const highway = fixesAlong(PASS, { everyS: 5, asideM: 2000 });
+	const isInBurst = ({ at }) => at >= ms("07:59") && at <= ms("08:01");
+	assert.deepEqual(tracked(highway.map(fix => (isInBurst(fix) ? { ...fix, ...placeAt(0) } : fix))), []);
+});
+
+test("a receiver frozen inside the fence at road speed does not open the stop", () => {
+	const frozen = fixesAlong({ "08:00": 0, "08:04": 0 }).map(fix => ({ ...fix, speedMps: 15 }));
+	const before = fixesAlong({ "07:55": -4500, "07:59:50": -150 });
+	assert.deepEqual(tracked([before, frozen, fixesAlong({ "08:04:10": 3750, "08:10": 9000 })]), []);
+});
+
+test("a stale first position on the pin does not open the stop", () => {
+	const stale = fixesAlong({ "08:00": 0, "08:01": 0 }, { everyS: 60 });
+	const highway = fixesAlong({ "08:02": -9000, "08:17": 9000 }, { everyS: 60, asideM: 1200 });
+	assert.deepEqual(tracked([stale, highway]), []);
+});
+
+for (const everyS of [10, 300]) {
+	test(`half an hour at a misplaced access point does not close the stop, with a fix every ${everyS} s`, () => {
+		const parked = fixesAlong({ "07:59": 600, "08:00": 50, "08:05": 50 }, { everyS: 60 });
+		const misplaced = fixesAlong({ "08:05": 4000, "08:35": 4000 }, { everyS });
+		assert.deepEqual(tracked([parked, misplaced.map(fix => ({ ...fix, accuracyM: 65 }))]), [
+			"dock arrive 08:00:00 gps",
+		]);
+	});
+}
+
+test("a spike on each side of a silence neither discards the arrival nor closes the stop", () => {
+	const arriving = fixesAlong({ "07:59": 700, "08:00": 100, "08:01": 100 }, { everyS: 60 });
+	const spikes = [fixAt("08:02", 700), fixAt("09:00", -1500)];
+	const leaving = fixesAlong({ "09:01": 100, "09:02": 400, "09:06": 4000 }, { everyS: 60 });
+	assertVisit(tracked([arriving, spikes, leaving]), "08:00", "09:02", 0);
+});
+
+test("stale repeats of the dock's position do not postpone the departure", () => {
+	const visit = fixesAlong(
+		{ "07:59": 700, "08:00": 0, "08:19": 0, "08:20": 400, "08:28": 4400 },
+		{ everyS: 30 },
+	);
+	const isStale = ({ at }) => at > ms("08:21") && at <= ms("08:22:30");
+	assertVisit(
+		tracked(visit.map(fix => (isStale(fix) ? { ...fix, ...placeAt(0) } : fix))),
+		"08:00",
+		"08:20",
+		30 * SECOND,
+	);
+});
+
+test("one fix inside, a long silence and a drive away from the gate are a visit", () => {
+	const leaving = fixesAlong({ "10:00": 450, "10:04": 4000 }, { everyS: 60 });
+	assertVisit(tracked([fixAt("07:59", -700), fixAt("08:00", 100), leaving]), "08:00", "10:00", 0);
+});
+
+test("one fix inside is not a visit if the truck is next seen parked down the road", () => {
+	const parked = fixesAlong({ "08:15": 800, "08:45": 800, "09:00": 15_000 }, { everyS: 900 });
+	assert.deepEqual(tracked([fixAt("07:59", -700), fixAt("08:00", 100), parked]), []);
+});
+
 test("drift over the edge does not close the stop, nor date its departure", () => {
 	const drifting = {
 		"07:58": 2000,

@@ -20,6 +20,16 @@ test("a red light inside the fence records nothing, and 15 seconds at the pin is
 	);
 });
 
+test("driving past three times records nothing", () => {
+	const waypoints = { "08:00": -700, "08:02:30": 700, "08:05": -700, "08:07:30": 700, "08:15": 6000 };
+	assert.deepEqual(tracked(fixesAlong(waypoints, { everyS: 2 })), []);
+});
+
+test("the shortest possible drive to a distant first fix is not billed", () => {
+	const steps = tracked([parkedUntil("10:00"), drive({ "10:20": 27_300, "10:23": 31_000 })]);
+	assert.deepEqual(steps, [ARRIVED, "dock depart 10:10:00 estimated"]);
+});
+
 test("crossing a large fence records nothing, though it takes minutes", () => {
 	const loads = [loadTo(stopAt("dock", 0, { facility: { radiusM: 2000 } }))];
 	assert.deepEqual(tracked(fixesAlong({ "08:00": -3000, "08:15": 6000 }), loads), []);
@@ -141,4 +151,13 @@ test("a guessed pin is never a fence, and the departure is from where the truck 
 		loads,
 	);
 	assert.deepEqual(steps, ["dock arrive 08:00:00 manual", "dock depart 10:00:00 gps"]);
+});
+
+test("at a guessed pin, a spike in the first fix does not close the stop", () => {
+	const loads = [loadTo(stopAt("dock", -2500, { facility: { approximate: true } }))];
+	const fixes = [fixAt("08:00", 3000), drive({ "08:01": 0, "09:59": 0 }), leavingAt10];
+	assert.deepEqual(tracked([tap("08:00", "dock", "arrive"), ...fixes], loads), [
+		"dock arrive 08:00:00 manual",
+		"dock depart 10:00:00 gps",
+	]);
 });

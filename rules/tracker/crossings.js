@@ -11,21 +11,24 @@ const FAR_M = 5000;
 const JUST_OUTSIDE_MS = 5 * MINUTE;
 
 /** Dates an entry at its first fix, or at the system's Enter if no fix could be had then. */
-export function entryAt(fix, { cue, outsideAt }) {
+export function dateEntry(fix, { cue, lastOutside }) {
 	const wasCued = cue?.inside && fix.at - cue.at < SILENCE_MS;
 	const at = wasCued ? cue.at : fix.at;
-	const wasSeen = at - outsideAt <= (wasCued ? SILENCE_MS : JUST_OUTSIDE_MS);
+	const wasSeen = at - lastOutside?.at <= (wasCued ? SILENCE_MS : JUST_OUTSIDE_MS);
 	return { at, fix, estimated: !wasSeen };
 }
 
 /** Dates an exit at its first fix. For a truck long gone, at the system's Exit or the last sign of it. */
-export function exitAt(fix, { cue, stay }, { fence, lastStepAt }) {
+export function dateExit(fix, { cue, stay }, { fence, lastStepAt }) {
 	const beyondM = metersBetween(fix, fence) - fence.radiusM;
 	if (beyondM + fence.radiusM <= FAR_M) return { at: fix.at, fix, estimated: false };
+	const latestExitAt = fix.at - Math.round(beyondM / TOP_SPEED_MPS) * SECOND;
 	// Every launch replays an Exit, so one counts only if the truck could have come from the fence since.
-	if (cue && !cue.inside && beyondM <= (TOP_SPEED_MPS * (fix.at - cue.at)) / SECOND)
-		return { at: cue.at, fix, estimated: false };
+	if (cue && !cue.inside && cue.at <= latestExitAt) return { at: cue.at, fix, estimated: false };
 	const lastSignAt = Math.max(stay?.last.at ?? 0, lastStepAt ?? 0);
-	if (fix.at - lastSignAt < SILENCE_MS) return { at: fix.at, fix, estimated: false };
-	return { at: lastSignAt, fix: stay?.last ?? fix, estimated: true };
+	if (fix.at - lastSignAt >= SILENCE_MS) return { at: lastSignAt, fix: stay?.last ?? fix, estimated: true };
+	// The shortest possible drive to `fix` is not billed. A jump has no drive to subtract.
+	return latestExitAt > lastSignAt
+		? { at: latestExitAt, fix, estimated: true }
+		: { at: fix.at, fix, estimated: false };
 }

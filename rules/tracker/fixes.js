@@ -6,6 +6,9 @@ const ROUGHEST_M = 150;
 // What a receiver under open sky manages, for a fix that does not say.
 const USUAL_ERROR_M = 20;
 
+/** The worst accuracy of a satellite fix. Anything less accurate comes from Wi-Fi. */
+export const SATELLITE_ERROR_M = 50;
+
 /** 100 mph, which no truck keeps up. */
 export const TOP_SPEED_MPS = 45;
 
@@ -20,6 +23,10 @@ export function metersBetween(one, other) {
 }
 
 export const errorOf = ({ accuracyM }) => (accuracyM > 0 ? accuracyM : USUAL_ERROR_M);
+
+/** Whether the receiver lost its satellites between `reference` and `fix`. */
+export const isDegraded = (fix, reference) =>
+	errorOf(reference) <= SATELLITE_ERROR_M && errorOf(fix) > SATELLITE_ERROR_M;
 
 /** Whether a fix names a place at all. A receiver with no lock reports 0, 0. */
 export const isPosition = ({ at, lat, lon }) =>

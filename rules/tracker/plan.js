@@ -1,6 +1,6 @@
 import { MINUTE } from "../units.js";
 import { metersBetween } from "./fixes.js";
-import { fenceIn } from "./track.js";
+import { getFence } from "./track.js";
 
 // A crossing settles in three minutes. One that has not by now is not helped by more fixes.
 const SETTLING_MS = 5 * MINUTE;
@@ -17,15 +17,15 @@ const unsettledSince = ({ entry, stayed, exit, cue }) => [
 /** What to ask of the phone: its `fences`, and a `pace` of fixes that is "settling", "near", "far" or null. */
 export function trackingPlan(state, watches, now) {
 	if (!watches.length) return { fences: [], pace: null };
-	const { trail, visits } = state;
+	const { filter, visits } = state;
 	const fences = watches
-		.filter(watch => fenceIn(state, watch))
+		.filter(watch => getFence(state, watch))
 		.slice(0, MOST_FENCES)
-		.map(watch => ({ stopId: watch.stop.id, ...fenceIn(state, watch) }));
-	const unplaced = watches.filter(watch => !fenceIn(state, watch)).map(watch => watch.arrivedAt);
-	const doubts = [trail.doubted[0]?.at, ...unplaced, ...Object.values(visits).flatMap(unsettledSince)];
+		.map(watch => ({ stopId: watch.stop.id, ...getFence(state, watch) }));
+	const unplaced = watches.filter(watch => !getFence(state, watch)).map(watch => watch.arrivedAt);
+	const doubts = [filter.pending[0]?.at, ...unplaced, ...Object.values(visits).flatMap(unsettledSince)];
 	if (doubts.some(at => at && now - at < SETTLING_MS)) return { fences, pace: "settling" };
 	const isFar = ({ fence, arrivedAt }) =>
-		!arrivedAt && trail.last && metersBetween(trail.last, fence) > NEAR_M;
+		!arrivedAt && filter.last && metersBetween(filter.last, fence) > NEAR_M;
 	return { fences, pace: watches.every(isFar) ? "far" : "near" };
 }

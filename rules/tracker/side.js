@@ -1,8 +1,6 @@
-import { errorOf, metersBetween } from "./fixes.js";
-import { DRIFT_M } from "./trail.js";
+import { errorOf, metersBetween, SATELLITE_ERROR_M } from "./fixes.js";
+import { DRIFT_M } from "./outliers.js";
 
-// A satellite fix. Its centre is the best guess even where its circle straddles the fence.
-const SHARP_M = 50;
 // The truth is within the stated accuracy two times in three, and nearly always within twice that.
 const SURE_ERRORS = 2;
 
@@ -17,9 +15,10 @@ function isAtNeighbour(fix, distanceM, neighbour) {
 export function sideOf(fix, { fence, parked, neighbour }) {
 	const distanceM = metersBetween(fix, fence);
 	const errorM = errorOf(fix);
-	if (parked && metersBetween(parked, fix) <= DRIFT_M + Math.min(errorM, SHARP_M)) return "inside";
+	if (parked && metersBetween(parked, fix) <= DRIFT_M + Math.min(errorM, SATELLITE_ERROR_M)) return "inside";
 	if (distanceM - SURE_ERRORS * errorM > fence.radiusM) return "away";
-	if (errorM > SHARP_M) return distanceM + errorM / 2 <= fence.radiusM && !neighbour ? "inside" : "unsure";
+	if (errorM > SATELLITE_ERROR_M)
+		return distanceM + errorM / 2 <= fence.radiusM && !neighbour ? "inside" : "unsure";
 	if (isAtNeighbour(fix, distanceM, neighbour)) return "away";
 	return distanceM <= fence.radiusM ? "inside" : "outside";
 }

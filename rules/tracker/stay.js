@@ -1,5 +1,6 @@
 import { HOUR, MINUTE, SECOND } from "../units.js";
 import { metersBetween } from "./fixes.js";
+import { isAtRoadSpeed, isSamePosition } from "./outliers.js";
 
 /** Longer than a red light, and than a receiver's usual lapse. */
 export const SETTLED_MS = 3 * MINUTE;
@@ -8,32 +9,59 @@ export const SETTLED_MS = 3 * MINUTE;
 const STAND = { nearPinM: 75, ms: 15 * SECOND, withinM: 10, underMps: 1.5 };
 // A truck that appears at the pin, unseen on its way in, may be a burst of bad fixes.
 const FIXES_TO_APPEAR = 7;
-// Crossing a large fence takes minutes, but at more than a yard's speed.
-const YARD_SPEED_MPS = 4;
+/** A parked device often reports nothing. No traffic holds a truck this long within these distances. */
+export const SILENT_STAY = { minMs: 10 * MINUTE, maxRadiusFraction: 2 / 3, maxBeyondFenceM: 1500 };
 // A truck this early is often turned away at the gate, which takes less than this stay.
 const EARLY = { ms: 2 * HOUR, stayMs: 20 * MINUTE };
 
 export const isEarly = (at, { appointmentAt }) => appointmentAt - at > EARLY.ms;
 
-/** Adds a fix to the time spent inside a fence. `unbroken` says that the truck has not been out since the last. */
-export function stayAfter({ last, ms = 0, fixes, droveIn, stand } = {}, fix, { fence }, unbroken) {
-	const isNearPin = metersBetween(fix, fence) <= STAND.nearPinM;
-	if (!last || !unbroken) return { last: fix, ms, fixes: 1, droveIn: !isNearPin, stand: fix };
-	const stands = metersBetween(stand, fix) <= STAND.withinM && !(fix.speedMps > STAND.underMps);
+const isNearPin = (fix, { fence }) => metersBetween(fix, fence) <= STAND.nearPinM;
+
+/** A stay is the time inside a fence. `durationMs` carries over what came before a drift across the edge. */
+export const startStay = (fix, watch, durationMs = 0) => ({
+	first: fix,
+	last: fix,
+	stand: fix,
+	durationMs,
+	fixCount: 1,
+	droveIn: !isNearPin(fix, watch),
+});
+
+export function extendStay(stay, fix, watch) {
+	const isStanding = metersBetween(stay.stand, fix) <= STAND.withinM && !(fix.speedMps > STAND.underMps);
 	return {
+		first: stay.first,
 		last: fix,
-		ms: ms + fix.at - last.at,
-		fixes: fixes + 1,
-		droveIn: droveIn || !isNearPin,
-		stand: stands ? stand : fix,
-		standsAtPin: stands && isNearPin && fix.at - stand.at >= STAND.ms,
+		stand: isStanding ? stay.stand : fix,
+		durationMs: stay.durationMs + fix.at - stay.last.at,
+		fixCount: stay.fixCount + 1,
+		droveIn: stay.droveIn || !isNearPin(fix, watch),
+		standsAtPin: isStanding && isNearPin(fix, watch) && fix.at - stay.stand.at >= STAND.ms,
 	};
 }
 
-/** Whether the truck has evidently stopped here, where nothing more was heard of it for `silentMs`. */
-export function hasStopped({ entry, stay }, watch, silentMs = 0) {
-	if (isEarly(entry.at, watch)) return stay.ms >= EARLY.stayMs;
-	const isSlow = metersBetween(entry.fix, stay.last) <= (YARD_SPEED_MPS * stay.ms) / SECOND;
-	if (stay.ms >= SETTLED_MS && isSlow) return true;
-	return stay.standsAtPin && (stay.droveIn || stay.fixes >= FIXES_TO_APPEAR || silentMs >= SETTLED_MS);
+/** Whether the fixes inside the fence show that the truck stopped. */
+export function hasStopped({ entry, stay }, watch) {
+	if (isEarly(entry.at, watch)) return stay.durationMs >= EARLY.stayMs;
+	if (stay.durationMs >= SETTLED_MS && !isAtRoadSpeed(stay.first, stay.last)) return true;
+	return stay.standsAtPin && (stay.droveIn || stay.fixCount >= FIXES_TO_APPEAR);
+}
+
+/** Whether the receiver went silent while the truck stood at the pin. `outsideFix` ends the silence. */
+export function wentSilentAtPin({ entry, stay }, outsideFix, watch) {
+	const minGapMs = entry.estimated ? SILENT_STAY.minMs : SETTLED_MS;
+	return stay.standsAtPin && outsideFix.at - stay.last.at >= minGapMs && !isEarly(entry.at, watch);
+}
+
+/** Whether the truck drove well inside the fence, went silent, and reappeared just outside at `outsideFix`. */
+export function wentSilentInside({ entry, stay, lastOutside }, outsideFix, watch) {
+	const { fence } = watch;
+	const isOutlier = isSamePosition(stay.first, stay.last) && isSamePosition(lastOutside, outsideFix);
+	if (isOutlier || entry.estimated || isEarly(entry.at, watch)) return false;
+	return (
+		outsideFix.at - stay.last.at >= SILENT_STAY.minMs &&
+		metersBetween(stay.last, fence) <= fence.radiusM * SILENT_STAY.maxRadiusFraction &&
+		metersBetween(outsideFix, fence) <= fence.radiusM + SILENT_STAY.maxBeyondFenceM
+	);
 }

@@ -8,7 +8,7 @@ const NEWS = {
 	backOnSite: (name, time) => [`Back at ${name}`, `Recorded at ${time}. Leaving again closes the stop.`],
 	depart: (name, time, estimated) => [
 		`Departed ${name}`,
-		estimated ? `Last seen on site at ${time}, marked as estimated.` : `Recorded by GPS at ${time}.`,
+		estimated ? `The phone missed the exit, so ${time} is an estimate.` : `Recorded by GPS at ${time}.`,
 	],
 };
 

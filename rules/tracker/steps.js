@@ -1,6 +1,6 @@
 import { toIso } from "../units.js";
 import { evidenceOf } from "./fixes.js";
-import { likelyVisits } from "./track.js";
+import { predictVisits } from "./track.js";
 
 const stepAt = ({ at, fix, estimated }, kind, stop) => ({
 	stopId: stop.id,
@@ -25,7 +25,7 @@ export function dueStep({ visits }, watches) {
 /** Arrivals that the phone shows, but holds back until the truck has evidently stopped. */
 export function heldArrivals(state, watches) {
 	const awaited = watches.filter(({ stop }) => stop.status === "pending");
-	const visits = likelyVisits(state, awaited);
+	const visits = predictVisits(state, awaited);
 	return awaited
 		.filter(({ key }) => visits[key].entry && !visits[key].exit)
 		.map(({ key, stop }) => stepAt(visits[key].entry, "arrive", stop));

@@ -1,84 +1,89 @@
 import { MINUTE } from "../units.js";
+import { updateAnchor } from "./anchor.js";
 import { isUsable } from "./fixes.js";
-import { NO_TRAIL, weighFix } from "./trail.js";
-import { visitAfter, visitAfterCue } from "./visit.js";
+import { filterFix, INITIAL_FILTER } from "./outliers.js";
+import { applyFix, visitAfterCue } from "./visit.js";
 
-// Batches come late, so this many sightings stay open to be put in order. It covers a whole debounce.
-const RECENT_SIGHTINGS = 120;
+// Batches come late, so this many observations are buffered to be sorted. It covers a whole debounce.
+const BUFFER_SIZE = 120;
 // A receiver's clock and the phone's may differ by this much.
 const CLOCK_SLACK_MS = MINUTE;
-// A fix this soon after "I've arrived" shows where the truck stood.
-const STOOD_WITHIN_MS = 10 * MINUTE;
 
-/** The tracker's whole state, as plain data. `trail` and `visits` stand as they did before `recent`. */
-export const NO_TRACK = { at: 0, recent: [], trail: NO_TRAIL, visits: {}, watchedFrom: {}, stoodAt: {} };
+/** The tracker's whole state, as plain data. `filter` and `visits` stand as they did before `buffer`. */
+export const NO_TRACK = {
+	at: 0,
+	buffer: [],
+	filter: INITIAL_FILTER,
+	visits: {},
+	watchedFrom: {},
+	anchors: {},
+};
 
-const isCue = sighting => "stopId" in sighting;
+const isCue = observation => "stopId" in observation;
 
-const byWatch = (watches, valueOf) => Object.fromEntries(watches.map(watch => [watch.key, valueOf(watch)]));
+const mapByKey = (watches, getValue) =>
+	Object.fromEntries(watches.map(watch => [watch.key, getValue(watch)]));
 
-/** The circle that a stop is watched by: its facility's, or where the truck stood if the pin is a guess. */
-export const fenceIn = (track, { fence, stop }) => fence ?? track.stoodAt[stop.id];
+/** The circle that a stop is watched by: its facility's, or its anchor's if the pin is a guess. */
+export const getFence = (track, { fence, stop }) => fence ?? track.anchors[stop.id]?.fence;
 
-function visitThrough(track, watch, visit, sightings) {
-	const fenced = { ...watch, fence: fenceIn(track, watch) };
+function reduceVisit(track, watch, observations) {
+	const fenced = { ...watch, fence: getFence(track, watch) };
 	const from = watch.from ?? track.watchedFrom[watch.key];
-	for (const sighting of sightings.filter(({ at }) => fenced.fence && at >= from)) {
-		if (!isCue(sighting)) visit = visitAfter(visit, sighting, fenced);
-		else if (sighting.stopId === watch.stop.id) visit = visitAfterCue(visit, sighting);
+	let visit = track.visits[watch.key] ?? {};
+	for (const observation of observations.filter(({ at }) => fenced.fence && at >= from)) {
+		if (!isCue(observation)) visit = applyFix(visit, observation, fenced);
+		else if (observation.stopId === watch.stop.id) visit = visitAfterCue(visit, observation);
 	}
 	return visit;
 }
 
-function fold(track, sightings, watches) {
-	let { trail } = track;
-	const believed = sightings.flatMap(sighting => {
-		if (isCue(sighting)) return trail.doubted.length ? [] : [sighting];
-		const weighed = weighFix(trail, sighting);
-		trail = weighed.trail;
-		return weighed.believed;
+function reduceObservations(track, observations, watches) {
+	let { filter } = track;
+	const accepted = observations.flatMap(observation => {
+		if (isCue(observation)) return filter.pending.length ? [] : [observation];
+		const result = filterFix(filter, observation);
+		filter = result.filter;
+		return result.accepted;
 	});
-	const visits = byWatch(watches, watch =>
-		visitThrough(track, watch, track.visits[watch.key] ?? {}, believed),
-	);
-	return { trail, visits };
+	return { filter, visits: mapByKey(watches, watch => reduceVisit(track, watch, accepted)) };
 }
 
-function placesStood(track, fixes, watches) {
-	const places = watches
-		.filter(watch => !watch.fence)
-		.map(({ stop, arrivedAt }) => {
-			const fix = fixes.find(
-				({ at }) => at >= arrivedAt - CLOCK_SLACK_MS && at <= arrivedAt + STOOD_WITHIN_MS,
-			);
-			const here = fix && { lat: fix.lat, lon: fix.lon, radiusM: stop.facility.radiusM };
-			return [stop.id, track.stoodAt[stop.id] ?? here];
-		});
-	return Object.fromEntries(places);
+function updateAnchors(track, fixes, watches) {
+	const anchors = {};
+	for (const watch of watches.filter(({ fence }) => !fence)) {
+		const { id } = watch.stop;
+		anchors[id] = fixes.reduce((anchor, fix) => updateAnchor(anchor, fix, watch), track.anchors[id] ?? {});
+	}
+	return anchors;
 }
 
 /**
- * The reducer. A sighting is a fix, or a fence event as `{at, stopId, inside}`, and they may come in any
- * order. With nothing to watch, all is forgotten.
+ * The reducer. An observation is a fix, or a fence event as `{at, stopId, inside}`, and they may come in
+ * any order. With no `watches`, the state is cleared.
  */
-export function observe(before, sightings, watches, now) {
+export function addObservations(before, observations, watches, now) {
 	if (!watches.length) return NO_TRACK;
-	// After the phone's clock is put back, what is kept would outrank every new fix.
+	// After the phone's clock is put back, the stored fixes would be later than every new one.
 	const track = before.at > now + CLOCK_SLACK_MS ? NO_TRACK : before;
-	const overflow = Math.max(0, track.recent.length - RECENT_SIGHTINGS);
-	const fresh = sightings.filter(one => one.at <= now + CLOCK_SLACK_MS && (isCue(one) || isUsable(one)));
+	const overflow = Math.max(0, track.buffer.length - BUFFER_SIZE);
+	const valid = observations.filter(one => one.at <= now + CLOCK_SLACK_MS && (isCue(one) || isUsable(one)));
 	return {
-		...fold(track, track.recent.slice(0, overflow), watches),
+		...reduceObservations(track, track.buffer.slice(0, overflow), watches),
 		at: now,
-		recent: [...track.recent.slice(overflow), ...fresh].sort((one, other) => one.at - other.at),
-		watchedFrom: byWatch(watches, ({ key }) => track.watchedFrom[key] ?? now - CLOCK_SLACK_MS),
-		stoodAt: placesStood(track, fresh.filter(isUsable), watches),
+		buffer: [...track.buffer.slice(overflow), ...valid].sort((one, other) => one.at - other.at),
+		watchedFrom: mapByKey(watches, ({ key }) => track.watchedFrom[key] ?? now - CLOCK_SLACK_MS),
+		anchors: updateAnchors(track, valid.filter(isUsable), watches),
 	};
 }
 
-/** The track with its `trail` and `visits` brought up to the last sighting. Steps and plans are read from this. */
-export const present = (track, watches) => ({ ...track, ...fold(track, track.recent, watches), recent: [] });
+/** The track with its buffer applied to `filter` and `visits`. Steps and plans are read from this. */
+export const flushBuffer = (track, watches) => ({
+	...track,
+	...reduceObservations(track, track.buffer, watches),
+	buffer: [],
+});
 
-/** The visits as they will stand if a jump that is still in doubt proves real. */
-export const likelyVisits = (state, watches) =>
-	byWatch(watches, watch => visitThrough(state, watch, state.visits[watch.key], state.trail.doubted));
+/** The visits as they will stand if the pending jump is confirmed. */
+export const predictVisits = (state, watches) =>
+	mapByKey(watches, watch => reduceVisit(state, watch, state.filter.pending));

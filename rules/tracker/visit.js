@@ -1,81 +1,78 @@
-import { entryAt, exitAt } from "./crossings.js";
+import { dateEntry } from "./crossings.js";
+import {
+	confirmsDeparture,
+	confirmsSilentStay,
+	extendExit,
+	isFalseExit,
+	isUnprovenExit,
+	keepsEntry,
+} from "./exit.js";
 import { metersBetween } from "./fixes.js";
 import { sideOf } from "./side.js";
-import { hasStopped, isEarly, SETTLED_MS, stayAfter } from "./stay.js";
-import { couldReach, DRIFT_M, isSamePlace } from "./trail.js";
+import { extendStay, hasStopped, isEarly, SETTLED_MS, startStay } from "./stay.js";
 
-// One misplaced Wi-Fi hotspot gives the same wrong place twice. A truck that left keeps going.
-const FIXES_TO_STAY_AWAY = 3;
+const resetVisit = ({ lastOutside, cue, wentToWait }) => ({ lastOutside, cue, wentToWait });
 
-const forget = ({ outsideAt, cue, wentToWait }) => ({ outsideAt, cue, wentToWait });
+const isConfirmed = (visit, fix, watch) =>
+	visit.stayed || (!visit.wentToWait && fix.at >= watch.seenOnSiteAt);
 
-const isThere = (visit, fix, watch) => visit.stayed || (!visit.wentToWait && fix.at >= watch.seenOnSiteAt);
-
-const isFurther = (fix, earlier, { fence }) =>
-	metersBetween(fix, fence) > metersBetween(earlier, fence) + DRIFT_M;
-
-/** Whether the truck leapt out and is back too fast, or exactly where it stood, and so never left. */
-function neverLeft({ entry, stay, exit: { first, last } }, fix) {
-	const leapt = metersBetween(stay.last, first) > 2 * DRIFT_M && isSamePlace(first, last);
-	return !couldReach(last, fix) || (leapt && !entry.estimated && isSamePlace(stay.last, fix));
+/** The visit with `fix` added to its stay. A return after a real exit starts a new stay. */
+function updateStay(visit, fix, watch) {
+	const { stay, exit } = visit;
+	if (!stay) return { ...visit, stay: startStay(fix, watch) };
+	if (!exit || isFalseExit(visit, fix)) return { ...visit, stay: extendStay(stay, fix, watch) };
+	if (!keepsEntry(visit, fix) && !isConfirmed(visit, fix, watch))
+		return { ...resetVisit(visit), stay: startStay(fix, watch) };
+	return { ...visit, stay: startStay(fix, watch, exit.isCertain ? 0 : stay.durationMs) };
 }
 
-function inside(before, fix, watch) {
-	const wasThere = isThere(before, fix, watch);
-	const wasOut = before.exit && before.stay && !neverLeft(before, fix);
-	const wasPassing = wasOut && !wasThere && (!before.stay.ms || fix.at - before.exit.first.at >= SETTLED_MS);
-	const visit = wasPassing ? forget(before) : before;
-	const isHereForAnother = isEarly(fix.at, watch) && watch.sharedUntil > (visit.outsideAt ?? 0);
-	if (isHereForAnother && !visit.entry) return visit;
+function applyInsideFix(before, fix, watch) {
+	const visit = updateStay(before, fix, watch);
+	const outsideAt = visit.lastOutside?.at ?? 0;
+	const isHereForAnother = isEarly(fix.at, watch) && watch.sharedUntil > outsideAt;
+	if (isHereForAnother && !visit.entry) return resetVisit(visit);
 
 	const next = {
 		...visit,
-		entry: visit.entry ?? entryAt(fix, visit),
-		stay: stayAfter(visit.stay, fix, watch, !wasOut),
+		entry: visit.entry ?? dateEntry(fix, visit),
 		exit: undefined,
-		brokenExit: visit.exit,
+		previousExit: visit.exit ? { ...visit.exit, returnedAt: fix.at } : visit.previousExit,
 	};
-	// A tap vouches for the stay, unless the truck has been seen outside since.
-	const wasTapped = fix.at >= watch.arrivedAt && !(visit.outsideAt >= watch.arrivedAt);
-	if (!wasThere && !wasTapped && !hasStopped(next, watch)) return next;
-	const isSettled = !visit.parked || fix.stillMs >= SETTLED_MS;
+	// A tap confirms the stay, unless a later fix was outside.
+	const wasTapped = fix.at >= watch.arrivedAt && outsideAt < watch.arrivedAt;
+	if (!isConfirmed(before, fix, watch) && !wasTapped && !hasStopped(next, watch)) return next;
+	const isSettled = !visit.parked || fix.stationaryMs >= SETTLED_MS;
 	const parksHere = isSettled && metersBetween(fix, watch.fence) <= watch.fence.radiusM;
 	return { ...next, stayed: true, parked: parksHere ? fix : visit.parked };
 }
 
-function absenceWith(visit, fix, watch) {
-	const { exit, brokenExit, stay } = visit;
-	// A receiver may repeat the dock's position once, while the truck drives on.
-	const resumes =
-		brokenExit && stay && fix.at - stay.last.at < SETTLED_MS && isFurther(fix, brokenExit.last, watch);
-	const begun = exit ?? (resumes ? brokenExit : { ...exitAt(fix, visit, watch), first: fix, fixes: 0 });
-	return { ...begun, last: fix, fixes: begun.fixes + 1 };
-}
+function applyOutsideFix(before, fix, watch, isCertain) {
+	const stayed = isConfirmed(before, fix, watch) || confirmsSilentStay(before, fix, watch);
+	if (!stayed && !before.entry) return { ...before, lastOutside: fix };
 
-function outside(before, fix, watch, isSure) {
-	const fellSilent = before.stay && !before.exit && hasStopped(before, watch, fix.at - before.stay.last.at);
-	const stayed = isThere(before, fix, watch) || fellSilent;
-	if (!stayed && !before.entry) return { ...before, outsideAt: fix.at };
-
-	const exit = absenceWith(before, fix, watch);
-	const visit = { ...before, outsideAt: fix.at, stayed, exit };
+	const exit = extendExit(before, fix, watch, isCertain);
+	const visit = { ...before, lastOutside: fix, stayed, exit };
 	if (fix.at - exit.first.at < SETTLED_MS) return visit;
-	if (!stayed || fix.at < watch.arrivedAt) return forget(visit);
-	if (!isSure || (exit.fixes < FIXES_TO_STAY_AWAY && !isFurther(fix, exit.first, watch))) return visit;
-	if (watch.waitsOffSite && !visit.wentToWait) return { ...forget(visit), wentToWait: true };
+	if (!stayed) return isUnprovenExit(visit) ? visit : resetVisit(visit);
+	if (fix.at < watch.arrivedAt) return resetVisit(visit);
+	if (!isCertain || !confirmsDeparture(visit, watch)) return visit;
+	if (watch.waitsOffSite && !visit.wentToWait) return { ...resetVisit(visit), wentToWait: true };
 	return { ...visit, gone: true };
 }
 
 /**
- * What has happened at one watched stop, after the next believed fix. A visit gains an `entry`, then
- * `stayed`, an `exit`, and at last `gone`. An entry that is left without a stay is forgotten.
+ * The visit to one watched stop after the next accepted `fix`. A visit gains an `entry`, then `stayed`,
+ * an `exit`, and at last `gone`. An entry that is left without a stay is discarded.
  */
-export function visitAfter(visit, fix, watch) {
+export function applyFix(visit, fix, watch) {
 	if (visit.gone) return visit;
-	const neighbour = isThere(visit, fix, watch) ? watch.nextFence : watch.previousFence;
+	const neighbour = isConfirmed(visit, fix, watch) ? watch.nextFence : watch.previousFence;
 	const side = sideOf(fix, { fence: watch.fence, parked: visit.parked, neighbour });
 	if (side === "unsure") return visit;
-	const next = side === "inside" ? inside(visit, fix, watch) : outside(visit, fix, watch, side === "away");
+	const next =
+		side === "inside"
+			? applyInsideFix(visit, fix, watch)
+			: applyOutsideFix(visit, fix, watch, side === "away");
 	return { ...next, cue: undefined };
 }
 

@@ -9,8 +9,8 @@ const NOT_PLACED = "This phone has not yet found where you are parked. Tap Mark 
 
 /** Says where the current stop won't record itself in the usual way. */
 export function StopAdvice({ stop }) {
-	const isPlaced = useStore(trackStore, ({ track }) => Boolean(track.stoodAt[stop.id]));
+	const hasFence = useStore(trackStore, ({ track }) => Boolean(track.anchors[stop.id]?.fence));
 	if (stop.offSiteAt) return <Banner tone="blue" icon="pause-circle-outline" message={WAITING} />;
-	if (!stop.facility.approximate || isPlaced) return null;
+	if (!stop.facility.approximate || hasFence) return null;
 	return <Banner icon="location-outline" message={stop.arrivedAt ? NOT_PLACED : NO_PIN} />;
 }

@@ -1,7 +1,7 @@
 import { trackingPlan } from "@docktally/rules/tracker/plan";
 import { stepNews } from "@docktally/rules/tracker/stepNews";
 import { dueStep, heldArrivals } from "@docktally/rules/tracker/steps";
-import { observe, present } from "@docktally/rules/tracker/track";
+import { addObservations, flushBuffer } from "@docktally/rules/tracker/track";
 import { watchesOf } from "@docktally/rules/tracker/watches";
 import { trackStore } from "../../stores/trackStore";
 import { recordedLoads } from "../driver/currentLoads";
@@ -17,8 +17,8 @@ function save(track, held) {
 /** Saves the sightings, and then queues each step that they prove. Gives `{plan, recorded}`. */
 export async function recordSteps(sightings) {
 	const watches = watchesOf(await recordedLoads());
-	const track = observe(trackStore.getState().track, sightings, watches, Date.now());
-	const state = present(track, watches);
+	const track = addObservations(trackStore.getState().track, sightings, watches, Date.now());
+	const state = flushBuffer(track, watches);
 	await save(track, heldArrivals(state, watches));
 
 	const step = dueStep(state, watches);

@@ -46,6 +46,7 @@ test("a guessed pin is not fenced, and the phone then watches where it stood", a
 	const phone = await phoneWith(loadTo(stopAt("first", 0, { facility: { approximate: true } })));
 	expect([phone.system.tasks.size, phone.system.fixesAsked]).toEqual([0, 0]);
 	await phone.at("08:00", 2500).tap("first", "arrive");
+	await phone.at("08:15", 2500).fix();
 	expect(phone.system.fences()).toMatchObject([{ latitude: placeAt(2500).lat }]);
 	await phone.at("10:00", 2900).exit();
 	await phone.at("10:04", 6000).fix();
