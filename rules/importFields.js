@@ -1,4 +1,4 @@
-export const IMPORT_MAX = { bytes: 10 * 1024 * 1024, rows: 20_000, columns: 500 };
+export const IMPORT_MAX = { bytes: 10 * 1024 * 1024, rows: 20_000, columns: 500, stops: 50_000 };
 
 export const LOAD_FIELDS = {
 	reference: "Load reference",

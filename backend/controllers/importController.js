@@ -5,12 +5,12 @@ import { sendCsv } from "./sendCsv.js";
 export const run =
 	kind =>
 	({ scope, body, req }) =>
-		runImport(scope, { ...body, kind, bytes: req.file.buffer });
+		runImport(scope, { ...body, kind, file: req.file });
 
 export const refused =
 	kind =>
 	async ({ scope, body, req, res }) => {
-		const { headings, rows } = await findRefusedRows(scope, { ...body, kind, bytes: req.file.buffer });
+		const { headings, rows } = await findRefusedRows(scope, { ...body, kind, file: req.file });
 		return sendCsv(res, `refused-${kind}.csv`, headings, [rows]);
 	};
 

@@ -6,3 +6,6 @@ CREATE TABLE import_choices (
 	value jsonb NOT NULL,
 	UNIQUE (company_id, key)
 );
+
+-- Imports match references without case or leading zeros. A plain equality would use the far slower trigram index.
+CREATE INDEX ON loads (ltrim(lower(reference), '0'), company_id);

@@ -6,7 +6,7 @@ import { OFFICE } from "./access.js";
 function routesFor(kind) {
 	const upload = {
 		access: OFFICE,
-		file: { field: "file", maxBytes: IMPORT_MAX.bytes },
+		file: { field: "file", maxBytes: IMPORT_MAX.bytes, spool: true },
 		body: importForms[kind],
 	};
 	return {

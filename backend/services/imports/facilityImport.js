@@ -21,7 +21,8 @@ function planEdit(stored, { lat, lon, radiusM = stored.radiusM, cell }) {
 
 /** Works out what each row of a file of facilities would do, and saves nothing. */
 export async function planFacilities(scope, records, questions) {
-	const matcher = await FacilityMatcher.open(scope, questions);
+	const places = records.filter(isAccepted).map(record => record.place);
+	const matcher = await FacilityMatcher.open(scope, questions, places);
 	await advanceAll(records, ({ place }) => {
 		if (isNameOnly(place)) throw cellFault(place.cell, "has no address or coordinates.");
 		return { facility: matcher.match(place) };

@@ -5,8 +5,9 @@ import { isAccepted, needsSaving, outcomeOf, rejectedRows } from "./records.js";
 const PREVIEWED = 50;
 const QUESTIONS_SHOWN = 20;
 
-function warningFor({ input: { stops = [] } }) {
+function getWarning({ input: { stops = [] }, isRebooked }) {
 	const timed = stops.filter(stop => stop.appointmentAt);
+	if (isRebooked) return "A load with this reference was cancelled. This row differs, so it is a new load.";
 	if (stops.length === 1) return "This load has only one stop.";
 	if (
 		timed.some(
@@ -34,7 +35,7 @@ const facilityPreview = ({ input: { id, ...facility } }) => facility;
 function preview(kind, records) {
 	const urgency = ({ record, warning }) => (warning ? 2 : Number(Boolean(record.changes)));
 	return records
-		.map(record => ({ record, warning: warningFor(record) }))
+		.map(record => ({ record, warning: getWarning(record) }))
 		.sort((one, other) => urgency(other) - urgency(one))
 		.slice(0, PREVIEWED)
 		.map(({ record, warning }) => ({

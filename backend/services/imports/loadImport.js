@@ -1,3 +1,4 @@
+import { isEditable } from "@docktally/rules/loadStatus";
 import { addCustomersByName } from "../customers/customerService.js";
 import { createFacilities } from "../facilities/facilityService.js";
 import { inBatches } from "../inBatches.js";
@@ -7,9 +8,10 @@ import { customerMatcher } from "./matching/customerMatcher.js";
 import { driverMatcher } from "./matching/driverMatcher.js";
 import { FacilityMatcher, isNameOnly } from "./matching/FacilityMatcher.js";
 import { placeNewFacilities, zoneNewFacilities } from "./matching/newFacilities.js";
-import { storedLoadMatcher } from "./matching/storedLoads.js";
+import { createLoadMatcher } from "./matching/storedLoads.js";
 import { planLoad } from "./planLoad.js";
 import { advance, advanceAll, isAccepted } from "./records.js";
+import { cellFault } from "./RowFault.js";
 
 export const facilitiesOf = loads => [
 	...new Set(loads.flatMap(load => load.stops.map(stop => stop.facility))),
@@ -17,8 +19,9 @@ export const facilitiesOf = loads => [
 export const customersOf = loads => [...new Set(loads.map(load => load.customer).filter(Boolean))];
 
 async function matchFacilities(scope, questions, loads) {
-	const matcher = await FacilityMatcher.open(scope, questions);
 	const described = loads.flatMap(load => load.places ?? []).filter(place => !isNameOnly(place));
+	const places = loads.filter(isAccepted).flatMap(load => load.stops.map(stop => stop.place));
+	const matcher = await FacilityMatcher.open(scope, questions, [...described, ...places]);
 	await advanceAll(described, place => void matcher.match(place));
 	// A stop that has only a name may mean a facility that a later row describes.
 	for (const nameOnly of [false, true]) {
@@ -40,15 +43,26 @@ export async function planLoads(scope, loads, questions, { policy: chosen }) {
 	const references = new Set(loads.map(load => load.values?.reference));
 	await matchFacilities(scope, questions, loads);
 
+	function planAgainst(load, stored) {
+		const known = { ...load, stored };
+		const people = { driver: matchDriver(known), customer: matchCustomer(known) };
+		return { ...people, id: stored?.id, ...planLoad({ ...known, ...people }, policies) };
+	}
+
+	function planRecord(load, stored) {
+		const plan = planAgainst(load, stored);
+		if (!plan.changes?.length || isEditable(stored)) return plan;
+		// A cancelled load's own row is unchanged. Only a row that differs from it is a new booking.
+		if (stored.status === "cancelled") return { ...planAgainst(load), isRebooked: true };
+		throw cellFault(
+			load.cells.reference,
+			`is ${stored.status}, so it can no longer be edited. The file changes its ${plan.changes.join(", ")}.`,
+		);
+	}
+
 	await inBatches(loads.filter(isAccepted), async batch => {
-		const matchStored = await storedLoadMatcher(scope, questions, batch, references);
-		for (const load of batch) {
-			advance(load, () => {
-				const known = { ...load, stored: matchStored(load) };
-				const people = { driver: matchDriver(known), customer: matchCustomer(known) };
-				return { ...people, id: known.stored?.id, ...planLoad({ ...known, ...people }, policies) };
-			});
-		}
+		const matchStored = await createLoadMatcher(scope, questions, batch, references);
+		for (const load of batch) advance(load, () => planRecord(load, matchStored(load)));
 	});
 	return { policy: chosen ?? policies.latest };
 }

@@ -1,11 +1,10 @@
 import { isDeepStrictEqual } from "node:util";
 import { STARTING_POLICY } from "@docktally/rules/limits";
-import { isEditable } from "@docktally/rules/loadStatus";
 import { billingBody, loadBody } from "../../schemas/loadSchemas.js";
 import { samePlan } from "../loads/plannedStops.js";
 import { appointmentTimes } from "./appointmentTimes.js";
 import { facilityInput } from "./matching/newFacilities.js";
-import { cellFault, RowFault } from "./RowFault.js";
+import { RowFault } from "./RowFault.js";
 import { validateRow } from "./validateRow.js";
 
 export const NO_TERMS =
@@ -63,12 +62,5 @@ export function planLoad(load, policies) {
 	if (plan.policy.ratePerHourCents === undefined) throw new RowFault(rows[0], NO_TERMS);
 
 	const input = validateRow(loadBody, plan, rows[0], cells);
-	const changes = stored ? changesTo(stored, input) : undefined;
-	if (changes?.length && !isEditable(stored)) {
-		throw cellFault(
-			cells.reference,
-			`is ${stored.status}, so it can no longer be edited. The file changes its ${changes.join(", ")}.`,
-		);
-	}
-	return { input, changes };
+	return { input, changes: stored ? changesTo(stored, input) : undefined };
 }

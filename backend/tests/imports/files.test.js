@@ -67,3 +67,11 @@ test("a file past a limit gets 413, and one that can't be read 400", async () =>
 		assert.equal(await statusOf([loadRow()], fields), 400);
 	}
 });
+
+test("a file with too many stops gets 413", async () => {
+	const { dispatcher } = await newImporter(server.url);
+	const file = `Load,Stop 1,Stop 2,Stop 3,Stop 4\n${"1,Elm,Oak,Ash,Fir\n".repeat(IMPORT_MAX.stops / 4 + 1)}`;
+	const { status, body } = await dispatcher.send("POST", "/imports/loads", importForm(file));
+	assert.equal(status, 413);
+	assert.match(body.message, /over 50,000 stops/);
+});

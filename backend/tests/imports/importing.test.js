@@ -74,6 +74,32 @@ test("a changed row edits the newest uncancelled load, until its first arrival",
 	assert.match(rejected[0].message, /“0071” is active, so it can no longer be edited/);
 });
 
+async function importAndCancel() {
+	const importer = await newImporter(server.url);
+	await importer.importLoads([loadRow()]);
+	const [load] = await importer.list("/loads");
+	await importer.dispatcher.post(`/loads/${load.id}/cancel`);
+	return importer;
+}
+
+test("importing a cancelled load's file again does not recreate it", async () => {
+	const { importLoads } = await importAndCancel();
+	assert.deepEqual(countsOf(await importLoads([loadRow()])), [0, 0, 1, []]);
+});
+
+test("a changed row with a cancelled load's reference is a new load, with a warning", async () => {
+	const { importLoads } = await importAndCancel();
+	const result = await importLoads([loadRow({ "Pickup appt": "3/25/2027 08:00" })]);
+	assert.deepEqual(countsOf(result), [1, 0, 0, []]);
+	assert.match(result.preview[0].warning, /was cancelled/);
+});
+
+test("a reference matches in any letter case", async () => {
+	const { importLoads, assign } = await newImporter(server.url);
+	await assign({ reference: "Trip-7a" });
+	assert.deepEqual(countsOf(await importLoads([loadRow({ "Load #": "TRIP-7A" })])), [0, 1, 0, []]);
+});
+
 test("terms come from the file, else the customer, else the policy, and then stay", async () => {
 	const { importLoads, dispatcher, list } = await newImporter(server.url);
 	await dispatcher.post("/customers", {

@@ -6,6 +6,7 @@ import { inBatches } from "../../inBatches.js";
 import { Lookup } from "./Lookup.js";
 import { placeKeys } from "./placeKeys.js";
 import { answersAmong } from "./Questions.js";
+import { findRelevantFacilities } from "./storedFacilities.js";
 
 const SAME_SITE_M = 500;
 
@@ -13,6 +14,8 @@ export const hasPin = place => place.lat !== undefined && !place.approximate;
 export const areApart = (one, other) =>
 	hasPin(one) && hasPin(other) && metersBetween(one, other) > SAME_SITE_M;
 export const isNameOnly = place => !place.address && !hasPin(place);
+
+const serializePlace = ({ name, address, lat, lon }) => [name, address, lat, lon].join("\n");
 
 /** A place with no name is named from its address, and one with no address is at its coordinates. */
 function completed(place) {
@@ -32,8 +35,10 @@ export class FacilityMatcher {
 	#among;
 	#questions;
 
-	static async open(scope, questions) {
-		const facilities = await scope.facilities.findAll({ order: ["name", "id"], raw: true });
+	/** Returns a matcher for `places`, which must include every place that `match` will be given. */
+	static async open(scope, questions, places) {
+		const distinct = [...new Map(places.map(place => [serializePlace(place), place])).values()];
+		const facilities = await findRelevantFacilities(scope, distinct.map(completed), questions.answerIds);
 		const matcher = new FacilityMatcher();
 		matcher.#questions = questions;
 		matcher.#among = answersAmong("facility", facilities, ({ name, address }) => dotted(name, address));
@@ -45,7 +50,7 @@ export class FacilityMatcher {
 
 	match(written) {
 		if (isNameOnly(written)) return this.#byName(written);
-		const text = [written.name, written.address, written.lat, written.lon].join("\n");
+		const text = serializePlace(written);
 		if (!this.#settled.has(text)) this.#settled.set(text, this.#byLocation(written));
 		return this.#settled.get(text);
 	}

@@ -38,6 +38,10 @@ export class Questions {
 		return chosen ?? null;
 	}
 
+	get answerIds() {
+		return new Set(Object.values(this.#answers));
+	}
+
 	get all() {
 		return [...this.#asked.values()];
 	}

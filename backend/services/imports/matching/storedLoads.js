@@ -1,45 +1,46 @@
 import { dotted } from "@docktally/rules/format";
 import { laneLabel } from "@docktally/rules/labels";
-import { Op } from "sequelize";
-import { findLoads } from "../../loads/loadReader.js";
+import { findLoadRows } from "../../loads/loadReader.js";
 import { answersAmong } from "./Questions.js";
 
-const LONGEST_PADDED = 10;
+// For each stored spelling of a reference, the newest load, with uncancelled loads first.
+const CANDIDATES_SQL = `
+	SELECT DISTINCT ON (written, lower(reference)) written, id, lower(reference) = lower(written) AS "isExact"
+	FROM unnest($1::text[]) written
+	JOIN loads ON ltrim(lower(reference), '0') = ltrim(lower(written), '0')
+	ORDER BY written, lower(reference), status = 'cancelled', reference <> written, created_at DESC`;
 
-const withZeros = reference =>
-	/^[1-9]\d*$/.test(reference)
-		? Array.from(
-				{ length: LONGEST_PADDED - reference.length },
-				(_, index) => "0".repeat(index + 1) + reference,
-			)
-		: [];
+/** Maps each of `references` to the stored loads that differ from it by no more than case and leading zeros. */
+async function findCandidates(scope, references) {
+	const matches = await scope.select(CANDIDATES_SQL, [references]);
+	const rows = await findLoadRows(scope, { where: { id: matches.map(match => match.id) } });
+	const loadsById = new Map(rows.map(({ id, json }) => [id, JSON.parse(json)]));
+	const candidates = new Map(references.map(reference => [reference, []]));
+	for (const { written, id, isExact } of matches)
+		candidates.get(written).push({ load: loadsById.get(id), isExact });
+	return candidates;
+}
 
-const spellings = reference => [reference, reference.toUpperCase(), reference.toLowerCase()];
-
-/** Gives `match(load)`, the newest uncancelled load with the reference of one of these loads of a file, if any. */
-export async function storedLoadMatcher(scope, questions, loads, allReferences) {
-	const references = loads.flatMap(({ values: { reference } }) => [
-		...spellings(reference),
-		...withZeros(reference),
-	]);
-	const stored = await findLoads(scope, {
-		where: { reference: [...new Set(references)], status: { [Op.ne]: "cancelled" } },
-		order: ["reference", "createdAt"],
-	});
-	const newest = new Map(stored.map(load => [load.reference, load]));
-	const storedAs = written => written.map(reference => newest.get(reference)).filter(Boolean);
+/** Returns `match(load)`, which finds the stored load for one of `loads`. It may be a cancelled one. */
+export async function createLoadMatcher(scope, questions, loads, allReferences) {
+	const candidatesByReference = await findCandidates(
+		scope,
+		loads.map(load => load.values.reference),
+	);
 
 	return function match({ values: { reference }, cells }) {
-		const [same] = storedAs(spellings(reference));
-		// Saving a CSV file from Excel drops leading zeros, which would otherwise double every load.
-		const candidates = storedAs(withZeros(reference).filter(padded => !allReferences.has(padded)));
-		if (same || !candidates.length) return same;
+		const found = candidatesByReference.get(reference);
+		const exact = found.find(candidate => candidate.isExact);
+		// Saving a CSV file from Excel drops leading zeros, which would otherwise duplicate every load.
+		const candidates = found
+			.map(({ load }) => load)
+			.filter(load => /^[1-9]\d*$/.test(reference) && !allReferences.has(load.reference));
+		if (exact || !candidates.length) return exact?.load;
 		const among = answersAmong("load", candidates, load => dotted(load.reference, laneLabel(load)));
-		const prompt = `Is ${reference} load ${candidates[0].reference}, without its zeros?`;
 		return questions.ask(among, {
 			subject: reference,
 			cell: cells.reference,
-			prompt,
+			prompt: `Is ${reference} load ${candidates[0].reference}, without its zeros?`,
 			candidates,
 			mayBeNew: true,
 			once: true,

@@ -1,5 +1,7 @@
-import { splitField, STOP_FIELDS } from "@docktally/rules/importFields";
+import { formatCount } from "@docktally/rules/format";
+import { IMPORT_MAX, splitField, STOP_FIELDS } from "@docktally/rules/importFields";
 import { MAX } from "@docktally/rules/limits";
+import { tooLarge } from "../../../errors.js";
 import { parseStopType } from "../columns/valueKinds.js";
 import { advance } from "../records.js";
 import { cellFault } from "../RowFault.js";
@@ -101,9 +103,18 @@ const readablePlaces = (rows, slots) =>
 		.flatMap(row => slots.map(({ slot }) => advance({}, () => readPlace(row.inSlot(slot)))))
 		.filter(place => place.name);
 
+function checkStopCount(rows, slots) {
+	const countStops = row => slots.filter(({ slot }) => placeCell(row.inSlot(slot)).text).length;
+	if (rows.reduce((sum, row) => sum + countStops(row), 0) <= IMPORT_MAX.stops) return;
+	throw tooLarge(
+		`The file has over ${formatCount(IMPORT_MAX.stops, "stop")}. Split it, and import each part.`,
+	);
+}
+
 /** A record for each load, whether the file has a row for each load or a row for each stop. */
 export function readLoads(rows, columns) {
 	const slots = slotsIn(columns.map(column => column.field).filter(Boolean));
+	checkStopCount(rows, slots);
 	return groupRows(rows, slots.length === 1).map(group => {
 		const load = advance({ rows: group.map(({ row }) => row.number) }, () =>
 			readLoad(group, slots, columns.length),

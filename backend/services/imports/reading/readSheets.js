@@ -4,7 +4,6 @@ import iconv from "iconv-lite";
 import Papa from "papaparse";
 import { badField, tooLarge } from "../../../errors.js";
 import { headingScore, MOST_FILLED_ROWS, ROWS_SEARCHED, tooManyRows } from "./findTable.js";
-import { readWorkbook } from "./readWorkbook.js";
 
 const ZIP_ARCHIVE = "504b0304";
 const OLD_OR_LOCKED_WORKBOOK = "d0cf11e0";
@@ -94,6 +93,8 @@ export async function readSheets(bytes) {
 	}
 	if (signature !== ZIP_ARCHIVE) return [{ rows: readDelimited(bytes) }];
 
+	// Loaded on demand, since a worker starts for each file.
+	const { readWorkbook } = await import("./readWorkbook.js");
 	return (await readWorkbook(bytes)).map(({ name, grid }) => {
 		const rows = [];
 		grid.forEach((cells, index) => keepFilled(rows, index + 1, cells));
