@@ -29,7 +29,8 @@ function selectQueue({ file, dryRun }) {
 async function planImport(scope, request) {
 	const { kind, mapping, answers, withCells } = request;
 	const remembered = await recallChoices(scope);
-	const file = await readUpload({ kind, path: request.file.path, mapping, layouts: remembered, withCells });
+	const bytes = await request.file.read();
+	const file = await readUpload({ kind, bytes, mapping, layouts: remembered, withCells });
 	const questions = new Questions({ ...remembered, ...answers });
 	return { kind, ...file, questions, ...(await KINDS[kind].plan(scope, file.records, questions, request)) };
 }

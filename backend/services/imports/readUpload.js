@@ -7,7 +7,7 @@ const WORKER_URL = new URL("../../workers/import.worker.js", import.meta.url);
 const HEAP_LIMIT_MB = 200;
 
 /**
- * Runs `readImport` on the file at `request.path` in a child process with a heap limit. A worker thread
+ * Runs `readImport(request)` in a child process with a heap limit. A worker thread
  * won't do: a single allocation far beyond its `resourceLimits` aborts the whole server.
  */
 export async function readUpload(request) {
