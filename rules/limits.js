@@ -27,7 +27,6 @@ export const MAX = {
 	photoBytes: 8 * 1024 * 1024,
 	photoSidePx: 2000,
 	photoPixels: 50_000_000,
-	progressivePhotoPixels: 16_000_000,
 	bodyBytes: 100 * 1024,
 	pageSize: 200,
 };

@@ -2,28 +2,17 @@ import { MAX } from "@docktally/rules/limits";
 import pLimit from "p-limit";
 import sharp from "sharp";
 import { badField, tooLarge } from "../../errors.js";
+import { resizeJpeg, resizeJpegInChildProcess } from "./resizeJpeg.js";
 
 const THUMBNAIL_SIDE_PX = 400;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
 // sharp decodes on libuv's four threads, which file I/O needs too. A queued upload stays on disk.
 const limitUploads = pLimit(2);
-// A progressive JPEG is decoded whole, at 3 to 8 bytes a pixel.
-const limitProgressive = pLimit(1);
-
-sharp.cache(false);
 
 function rejectPhoto() {
 	throw badField("photo", "The photo must be a whole JPEG file.");
 }
-
-// sharp writes no metadata unless asked to.
-const resizeJpeg = (jpeg, sidePx, quality) =>
-	sharp(jpeg, { autoOrient: true, failOn: "error" })
-		.resize(sidePx, sidePx, { fit: "inside", withoutEnlargement: true })
-		.jpeg({ quality })
-		.toBuffer()
-		.catch(rejectPhoto);
 
 async function normalizeJpeg(jpeg) {
 	// Checked first, so that no other format's decoder ever reads an upload.
@@ -31,21 +20,20 @@ async function normalizeJpeg(jpeg) {
 	const { width, height, isProgressive, xmp, iptc } = await sharp(jpeg, { limitInputPixels: false })
 		.metadata()
 		.catch(rejectPhoto);
-	const [kind, maxPixels] = isProgressive
-		? ["progressive JPEG", MAX.progressivePhotoPixels]
-		: ["photo", MAX.photoPixels];
-	if (width * height > maxPixels) throw tooLarge(`The ${kind} is over ${maxPixels / 1e6} megapixels.`);
+	if (width * height > MAX.photoPixels)
+		throw tooLarge(`The photo is over ${MAX.photoPixels / 1e6} megapixels.`);
 
 	// The whole file is searched, since cameras append further images with EXIF of their own.
 	const hasMetadata = xmp || iptc || jpeg.includes("Exif\0");
 	if (!hasMetadata && Math.max(width, height) <= MAX.photoSidePx) return jpeg;
-	const resize = () => resizeJpeg(jpeg, MAX.photoSidePx, 85);
-	return isProgressive ? limitProgressive(resize) : resize();
+	// A progressive JPEG is decoded whole, at 3 to 8 bytes a pixel, and a baseline one a few lines at a time.
+	const resize = isProgressive ? resizeJpegInChildProcess : resizeJpeg;
+	return (await resize(jpeg, MAX.photoSidePx, 85)) ?? rejectPhoto();
 }
 
 /** Resolves to `{photo, thumbnail}` without location metadata, for the JPEG that `upload.read()` returns. */
 export const encodePhoto = upload =>
 	limitUploads(async () => {
 		const photo = await normalizeJpeg(await upload.read().catch(rejectPhoto));
-		return { photo, thumbnail: await resizeJpeg(photo, THUMBNAIL_SIDE_PX, 70) };
+		return { photo, thumbnail: (await resizeJpeg(photo, THUMBNAIL_SIDE_PX, 70)) ?? rejectPhoto() };
 	});

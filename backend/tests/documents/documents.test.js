@@ -86,7 +86,7 @@ test("a 12-megapixel progressive JPEG is resized to 2000 px", async () => {
 test("anything but a whole JPEG within the limits is refused with its reason, and leaves nothing", async () => {
 	const stop = await newStop();
 	const before = fileCount();
-	const progressive = await paperSheet().jpeg({ progressive: true }).toBuffer();
+	const progressive = await paperSheet(1800, 2400).jpeg({ progressive: true }).toBuffer();
 	for (const [fields, status, reason] of [
 		[{ photo: await paperSheet().png().toBuffer() }, 400, /whole JPEG/],
 		[{ photo: JPEG.subarray(0, JPEG.length / 2) }, 400, /whole JPEG/],
@@ -94,7 +94,7 @@ test("anything but a whole JPEG within the limits is refused with its reason, an
 		[{ photo: Buffer.alloc(0) }, 400, /whole JPEG/],
 		[{ photo: Buffer.concat([JPEG], MAX.photoBytes + 1) }, 413, /over 8 MB/],
 		[{ photo: claiming(JPEG, 0xc0, 60_000) }, 413, /over 50 megapixels/],
-		[{ photo: claiming(progressive, 0xc2, 6000) }, 413, /progressive JPEG is over 16 megapixels/],
+		[{ photo: progressive.subarray(0, progressive.length / 2) }, 400, /whole JPEG/],
 		[{ type: "Invoice" }, 400, /BOL, POD/],
 		[{ takenAt: "yesterday" }, 400, /Enter a time/],
 		[{ id: "../../etc" }, 400, /UUID/],
