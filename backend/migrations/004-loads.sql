@@ -37,7 +37,6 @@ CREATE TABLE loads (
 );
 CREATE INDEX ON loads (company_id, created_at, id);
 CREATE INDEX ON loads (company_id, status, created_at, id);
-CREATE INDEX ON loads (company_id, reference);
 CREATE INDEX ON loads (driver_id, created_at, id);
 CREATE INDEX ON loads (driver_id, closed_at, id);
 CREATE INDEX ON loads (customer_id, created_at, id) WHERE customer_id IS NOT NULL;

@@ -1,5 +1,5 @@
 import { literal, Op } from "sequelize";
-import { notFound } from "../errors.js";
+import { conflict, notFound } from "../errors.js";
 
 /** A model's usual methods, held to the rows that a scope may reach and run in its transaction. */
 export class ScopedTable {
@@ -60,19 +60,23 @@ export class ScopedTable {
 		return this.#model.destroy(this.#within({ where }));
 	}
 
-	/** `{items, nextCursor}`, ordered by one attribute that is never null. A cursor is the last row's id. */
+	/** Returns `{items, nextCursor}`, ordered by the non-null attribute `by`. A cursor is the last row's id. */
 	async page({ limit, cursor }, { by, descending = false, where = {}, ...options }) {
 		const table = this.#model.tableName;
-		const key = `${table}.${this.#model.getAttributes()[by].field}, ${table}.id`;
-		const last = `SELECT ${key} FROM ${table} WHERE id = ${this.#model.sequelize.escape(cursor)}`;
-		const after = cursor ? [literal(`(${key}) ${descending ? "<" : ">"} (${last})`)] : [];
+		const sortKey = `${table}.${this.#model.getAttributes()[by].field}, ${table}.id`;
+		const cursorKey = `SELECT ${sortKey} FROM ${table} WHERE id = ${this.#model.sequelize.escape(cursor)}`;
+		const afterCursor = cursor ? [literal(`(${sortKey}) ${descending ? "<" : ">"} (${cursorKey})`)] : [];
 		const direction = descending ? "DESC" : "ASC";
 		const rows = await this.findAll({
 			...options,
-			where: { [Op.and]: [where, ...after] },
+			where: { [Op.and]: [where, ...afterCursor] },
 			order: [by, "id"].map(attribute => [attribute, direction]),
 			limit: limit + 1,
 		});
+		// A deleted cursor row matches nothing, which would look like the last page.
+		if (cursor && rows.length === 0 && (await this.count({ where: { id: cursor } })) === 0) {
+			throw conflict("This list has changed. Load it again from the start.");
+		}
 		return { items: rows.slice(0, limit), nextCursor: rows.length > limit ? rows[limit - 1].id : null };
 	}
 }
