@@ -132,3 +132,21 @@ test("an ended session leads to Sign in and keeps the queue, and the page asks b
 		.poll(saved)
 		.toMatchObject({ stops: [{ status: "checkedIn" }, {}], documents: [{ type: "BOL" }] });
 });
+
+test("steps queued offline in two tabs all reach the server", async ({ carrier, open }) => {
+	const { id, stops } = await carrier.assign();
+	await carrier.step(stops[0], "arrive", minutesAgo(60));
+	const firstTab = await open(carrier.driver, `loads/${id}`);
+	const secondTab = await firstTab.context().newPage();
+	await secondTab.goto(firstTab.url());
+	await expect(button(secondTab, "Check In")).toBeVisible();
+	await firstTab.context().setOffline(true);
+
+	await button(firstTab, "Check In").click();
+	await button(secondTab, "At Door").click();
+	await firstTab.close();
+	await secondTab.context().setOffline(false);
+	await expect
+		.poll(() => carrier.dispatcher.get(`/loads/${id}`))
+		.toMatchObject({ events: [{ kind: "arrive" }, { kind: "checkIn" }, { kind: "atDoor" }] });
+});

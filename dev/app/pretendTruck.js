@@ -1,11 +1,11 @@
-import { persistedStore } from "@docktally/frontend/stores/persistedStore";
+import { createPersistedStore } from "@docktally/frontend/stores/persistedStore";
 import { SECOND } from "@docktally/rules/units";
 
 const METERS_PER_DEGREE = 111_195;
 const SPEED_MPS = 30;
 
 /** The truck's last `trip: {pin, fromM, toM, at}`, along a road that runs north from the pin. */
-export const truckStore = persistedStore("pretendTruck", { trip: null });
+export const truckStore = createPersistedStore("pretendTruck", { trip: null });
 
 export const drive = ({ lat, lon, name }, fromM, toM) =>
 	truckStore.update({ trip: { pin: { lat, lon, name }, fromM, toM, at: Date.now() } });

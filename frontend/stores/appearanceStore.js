@@ -1,4 +1,4 @@
-import { persistedStore } from "./persistedStore";
+import { createPersistedStore } from "./persistedStore";
 
 /** `scheme` is system, light or dark. */
-export const appearanceStore = persistedStore("appearance", { scheme: "system" });
+export const appearanceStore = createPersistedStore("appearance", { scheme: "system" });

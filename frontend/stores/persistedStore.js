@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Platform } from "react-native";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { createStore } from "zustand/vanilla";
 
@@ -7,10 +8,11 @@ const stores = [];
 /**
  * A zustand store kept on disk. `read()` and `update(change)` wait until it has loaded, since an
  * earlier write would lose data, and `update` resolves once the change is on disk.
+ * With `isCache`, a failed read gives the initial state. With `isPerTab`, other browser tabs' writes are ignored.
  */
-export function persistedStore(key, initial, options) {
+export function createPersistedStore(key, initial, { isCache, isPerTab } = {}) {
 	const name = `docktally.${key}`;
-	let failure;
+	let readError;
 	let loading;
 	const store = createStore(
 		persist(() => initial, {
@@ -18,23 +20,26 @@ export function persistedStore(key, initial, options) {
 			version: 1,
 			storage: createJSONStorage(() => AsyncStorage),
 			skipHydration: true,
-			onRehydrateStorage: () => (state, error) => (failure = error),
-			...options,
+			onRehydrateStorage: () => (state, error) => (readError = error),
 		}),
 	);
 
-	async function load() {
+	async function loadState() {
 		await store.persist.rehydrate();
-		if (failure instanceof SyntaxError) {
-			// Damaged data is set aside rather than written over.
-			await AsyncStorage.setItem(`${name}.unreadable`, await AsyncStorage.getItem(name));
-		} else if (failure) {
+		if (!readError || isCache) return;
+		if (!(readError instanceof SyntaxError)) {
 			loading = undefined;
-			throw failure;
+			throw readError;
 		}
+		// Corrupt data is backed up before the next write replaces it.
+		await AsyncStorage.setItem(`${name}.unreadable`, await AsyncStorage.getItem(name));
 	}
 
-	store.read = () => (loading ??= load()).then(store.getState);
+	// A tab with stale state would overwrite what another tab has stored.
+	if (Platform.OS === "web" && !isPerTab)
+		window.addEventListener("storage", event => event.key === name && store.persist.rehydrate());
+
+	store.read = () => (loading ??= loadState()).then(store.getState);
 	store.update = change => store.read().then(() => store.setState(change));
 	store.reset = () => store.update(initial);
 	stores.push(store);

@@ -1,4 +1,4 @@
-import { persistedStore } from "./persistedStore";
+import { createPersistedStore } from "./persistedStore";
 
 /** Whether this phone has shown the permissions primer. iOS forgets that it asked, so we remember. */
-export const primerStore = persistedStore("primer", { seen: false });
+export const primerStore = createPersistedStore("primer", { seen: false });

@@ -1,6 +1,6 @@
 import { useStore } from "zustand";
-import { persistedStore } from "./persistedStore";
+import { createPersistedStore } from "./persistedStore";
 
-export const sessionStore = persistedStore("session", { token: null, user: null });
+export const sessionStore = createPersistedStore("session", { token: null, user: null });
 
 export const useUser = () => useStore(sessionStore, session => session.user);

@@ -1,4 +1,4 @@
-import { persistedStore } from "./persistedStore";
+import { createPersistedStore } from "./persistedStore";
 
 /** The tokens of sessions that ended on this device, until the server has heard so. */
-export const signOutStore = persistedStore("signOuts", { tokens: [] });
+export const signOutStore = createPersistedStore("signOuts", { tokens: [] });

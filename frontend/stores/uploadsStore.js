@@ -1,11 +1,16 @@
 import { createStore } from "zustand/vanilla";
-import { persistedStore } from "./persistedStore";
+import { createPersistedStore } from "./persistedStore";
 
 /**
  * Photos that the server does not have yet, oldest first: `{userId, place, document, failure?}`. Like the
  * outbox it outlives a session. `picking` is the entry that waits for its photo while the camera is open.
+ * In a browser only the tab that took a photo has its bytes.
  */
-export const uploadsStore = persistedStore("uploads", { entries: [], picking: null });
+export const uploadsStore = createPersistedStore(
+	"uploads",
+	{ entries: [], picking: null },
+	{ isPerTab: true },
+);
 
 /** The document that is being sent now, and how much of it has gone, from 0 to 1. */
 export const uploadProgressStore = createStore(() => ({ id: null, fraction: 0 }));

@@ -2,21 +2,29 @@ import { MINUTE, SECOND } from "@docktally/rules/units";
 import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
 import { Linking, Platform } from "react-native";
-import { fixOf, fixWithin } from "./fixOf";
+import { toFix, waitForFix } from "./fixes";
 
 // The system keeps these names across updates, and drops a task that the app no longer defines.
 const FENCES_TASK = "docktally.fences";
 const FIXES_TASK = "docktally.fixes";
 
-function updateOptions(pace) {
-	const { High, Balanced } = Location.Accuracy;
-	if (pace === "settling") return { accuracy: High, timeInterval: 5 * SECOND, distanceInterval: 0 };
-	if (pace === "far") return { accuracy: Balanced, timeInterval: 15 * MINUTE, distanceInterval: 5000 };
-	// iOS ignores timeInterval, so High would keep its receiver on for a whole night at a dock.
-	return Platform.OS === "ios"
-		? { accuracy: Balanced, distanceInterval: 0, deferredUpdatesInterval: 5 * MINUTE }
-		: { accuracy: High, distanceInterval: 0, timeInterval: 5 * MINUTE };
-}
+const { High, Balanced } = Location.Accuracy;
+const FAR_OPTIONS = { accuracy: Balanced, timeInterval: 15 * MINUTE, distanceInterval: 5000 };
+
+const UPDATE_OPTIONS = {
+	// Without a distanceInterval of 0, a parked truck gets no fixes.
+	android: {
+		settling: { accuracy: High, timeInterval: 5 * SECOND, distanceInterval: 0 },
+		near: { accuracy: High, timeInterval: 5 * MINUTE, distanceInterval: 0 },
+		far: FAR_OPTIONS,
+	},
+	// iOS may suspend an app that sets a distanceInterval. It ignores timeInterval, so High would drain the battery.
+	ios: {
+		settling: { accuracy: High },
+		near: { accuracy: Balanced, deferredUpdatesInterval: 5 * MINUTE },
+		far: FAR_OPTIONS,
+	},
+};
 
 function cuesOf({ eventType, region }) {
 	// iOS reports losing track of a fence as an Exit.
@@ -60,7 +68,7 @@ export const location = {
 			handler(error ? { error } : { cues: cuesOf(data) }),
 		);
 		TaskManager.defineTask(FIXES_TASK, ({ data, error }) =>
-			handler(error ? { error } : { fixes: data.locations.map(fixOf) }),
+			handler(error ? { error } : { fixes: data.locations.map(toFix) }),
 		);
 	},
 
@@ -80,13 +88,13 @@ export const location = {
 	setPace(pace) {
 		if (!pace) return unregister(FIXES_TASK);
 		// Left out, iOS pauses at the first long stop and never resumes.
-		const options = { ...updateOptions(pace), pausesUpdatesAutomatically: false };
+		const options = { ...UPDATE_OPTIONS[Platform.OS][pace], pausesUpdatesAutomatically: false };
 		return Location.startLocationUpdatesAsync(FIXES_TASK, options);
 	},
 
 	/** A fresh fix, or null. */
 	currentFix: () =>
-		fixWithin(
+		waitForFix(
 			Location.getCurrentPositionAsync({
 				accuracy: Location.Accuracy.High,
 				mayShowUserSettingsDialog: false,

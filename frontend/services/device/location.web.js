@@ -1,6 +1,6 @@
 import { SECOND } from "@docktally/rules/units";
 import * as Location from "expo-location";
-import { fixWithin } from "./fixOf";
+import { waitForFix } from "./fixes";
 
 /** A browser has no fences and no background, so the open page does all of the asking. */
 export const location = {
@@ -18,7 +18,7 @@ export const location = {
 	async setPace() {},
 
 	async currentFix() {
-		const fix = await fixWithin(
+		const fix = await waitForFix(
 			Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High, maximumAge: 0 }),
 		);
 		// A browser that has not moved answers with the time at which it first found the place.

@@ -3,11 +3,11 @@ import { sessionStore } from "../../stores/sessionStore";
 import { registrationStore, trackingStore } from "../../stores/trackStore";
 import { device } from "../device";
 import { addDuty } from "../driver/duties";
-import { syncDriver } from "../driver/sync";
+import { isSyncDue, syncDriver } from "../driver/sync";
 import { follow, lookAround } from "./follow";
 import { reportStatus } from "./reportStatus";
 
-async function hearWake({ error, fixes = [], cues = [] }) {
+async function handleLocationTask({ error, fixes = [], cues = [] }) {
 	// The next wake-up or sync registers again. Doing so now would loop on an error that lasts.
 	if (error) return registrationStore.reset();
 	const hadUnsent = waitingEntries(
@@ -15,11 +15,13 @@ async function hearWake({ error, fixes = [], cues = [] }) {
 		(await sessionStore.read()).user,
 	).length;
 	await follow([...cues, ...fixes]);
-	await Promise.all([cues.length && lookAround(), hadUnsent && syncDriver()]);
+	// A background refresh can be hours away, so this is how a closed app learns of new and cancelled loads.
+	const needsSync = hadUnsent || isSyncDue();
+	await Promise.all([cues.length && lookAround(), needsSync && syncDriver()]);
 }
 
 export function setUpTracking() {
-	device.location.onWake(hearWake);
+	device.location.onWake(handleLocationTask);
 	addDuty(() => follow().then(reportStatus));
 	trackingStore.subscribe((now, before) => now.status !== before.status && reportStatus());
 }

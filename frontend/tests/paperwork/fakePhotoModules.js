@@ -27,8 +27,12 @@ export function fakeFileSystem(phone, server) {
 		async upload(url, { uploadType, fieldName, parameters, headers }) {
 			if (!this.exists) throw new Error("No such file");
 			const form = uploadType === MULTIPART ? { ...parameters, [fieldName]: phone.files.get(this.uri) } : {};
-			const [status, body] = await server.answer(`POST ${new URL(url).pathname}`, headers, form);
-			return { status, body: typeof body === "string" ? body : JSON.stringify(body) };
+			const { status, data } = await server.handleRequest({
+				url: new URL(url).pathname,
+				headers,
+				data: form,
+			});
+			return { status, body: typeof data === "string" ? data : JSON.stringify(data) };
 		}
 	}
 	return { File, Paths: { document: phone.documentFolder }, UploadType: { MULTIPART } };

@@ -5,16 +5,16 @@ import { Linking } from "react-native";
 import { createApp } from "../../App";
 import { queryClient } from "../../services/queryClient";
 import { quietServices } from "../support/quietServices";
-import { fakeServer } from "./fakeServer";
+import { createFakeServer } from "../support/fakeServer";
 
 jest.mock("axios", () => ({ create: () => ({ request: () => Promise.reject(new Error("Network Error")) }) }));
 jest.mock("../../services/socket", () => ({ openSocket() {}, onLoadsChanged: () => () => {} }));
 
-const PATIENCE = { timeout: 30_000 };
+const WAIT_OPTIONS = { timeout: 30_000 };
 const nothing = async () => null;
 
 async function storeUnsentWork() {
-	const load = fakeServer().assign("ana");
+	const load = createFakeServer().assignLoad("ana");
 	const [{ id: stopId, facility }] = load.stops;
 	const at = toIso(Date.now() - 125 * MINUTE);
 	const entry = { userId: "ana", place: { ...facility, reference: load.reference } };
@@ -57,16 +57,16 @@ test("the app opens with no signal, and shows its load, timer, unsent work and a
 	render(<App />);
 
 	expect(
-		await screen.findByText("No signal. 1 step and 1 photo are saved on this phone.", {}, PATIENCE),
+		await screen.findByText("No signal. 1 step and 1 photo are saved on this phone.", {}, WAIT_OPTIONS),
 	).toBeVisible();
 	expect(screen.getByText(/^2:0\d:\d\d$/)).toBeVisible();
 	expect(screen.getByText("$15.00")).toBeVisible();
 
-	await screen.findByText(/The camera is not allowed/, {}, PATIENCE);
+	await screen.findByText(/The camera is not allowed/, {}, WAIT_OPTIONS);
 	fireEvent.press(screen.getAllByText("Settings")[0]);
 	expect(Linking.openSettings).toHaveBeenCalled();
 
 	fireEvent.press(screen.getByText("Magnolia"));
-	fireEvent.press(await screen.findByLabelText("View BOL, stop 1, not sent yet", {}, PATIENCE));
-	expect(await screen.findByLabelText("Zoom in", {}, PATIENCE)).toBeVisible();
+	fireEvent.press(await screen.findByLabelText("View BOL, stop 1, not sent yet", {}, WAIT_OPTIONS));
+	expect(await screen.findByLabelText("Zoom in", {}, WAIT_OPTIONS)).toBeVisible();
 });

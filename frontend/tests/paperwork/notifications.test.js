@@ -23,7 +23,7 @@ describe("news of a load", () => {
 	});
 
 	test("each change shows once, across syncs and launches", async () => {
-		const [first, second] = [server.assign("ana"), server.assign("ben", "RF-2")];
+		const [first, second] = [server.assignLoad("ana"), server.assignLoad("ben", "RF-2")];
 		for (const change of [
 			() => {},
 			() => first.revision++,
@@ -50,7 +50,7 @@ describe("news of a load", () => {
 		["comes after the sync", () => app.sync()],
 		["was shown while the app was closed", () => phone.closeApp()],
 	])("there is one notification when the relay's push %s", async (_, beforePush) => {
-		const load = server.assign("ana");
+		const load = server.assignLoad("ana");
 		await beforePush();
 		await phone.settle(system.receivePush(loadNews("assigned", load)));
 		await phone.launch().sync();
@@ -60,7 +60,7 @@ describe("news of a load", () => {
 	test("a tap opens the load, and one that launches the app waits for its screens", async () => {
 		const container = { isReady: () => false, addListener: jest.fn(), navigate: jest.fn() };
 		phone.closeApp();
-		await system.receivePush(loadNews("assigned", server.assign("ana")));
+		await system.receivePush(loadNews("assigned", server.assignLoad("ana")));
 		system.tapLatest();
 		app = phone.launch();
 		require("../../navigation/navigationRef").navigationRef.current = container;
@@ -69,7 +69,7 @@ describe("news of a load", () => {
 
 		container.isReady = () => true;
 		Object.fromEntries(container.addListener.mock.calls).ready();
-		server.assign("ana", "RF-2");
+		server.assignLoad("ana", "RF-2");
 		await app.sync();
 		system.tapLatest();
 		expect(container.navigate.mock.calls).toEqual([
@@ -79,10 +79,10 @@ describe("news of a load", () => {
 	});
 
 	test("a background refresh brings news and sends photos, until the driver signs out", async () => {
-		const load = server.assign("ana");
-		server.reachable = false;
+		const load = server.assignLoad("ana");
+		server.network = "offline";
 		await app.addBol(load);
-		server.reachable = true;
+		server.network = "online";
 		app = phone.launch();
 		await phone.wakeApp();
 		expect([system.alerts, load.documents.length]).toEqual([[NEW_LOAD], 1]);
@@ -95,11 +95,11 @@ describe("reminders", () => {
 	let load, pickup;
 
 	beforeEach(async () => {
-		load = server.assign("ana");
+		load = server.assignLoad("ana");
 		[pickup] = load.stops;
 		await app.sync();
 		Object.assign(system, { alerts: [], tray: new Map() });
-		server.reachable = false;
+		server.network = "offline";
 	});
 
 	test("all three come on time with no signal, once each, and leave the tray when they are dealt with", async () => {
@@ -130,7 +130,7 @@ describe("reminders", () => {
 			"a cancellation",
 			() => {
 				Object.assign(load, { status: "cancelled", cancelledAt: at("08:00"), revision: 2 });
-				server.reachable = true;
+				server.network = "online";
 				return app.sync();
 			},
 		],

@@ -4,7 +4,7 @@ import { at } from "@docktally/rules/tests/loadFixtures";
 import { toMs } from "@docktally/rules/units";
 import { fakeNotifications } from "./fakeNotifications";
 import { fakeFileSystem, fakeImageManipulator, fakeImagePicker } from "./fakePhotoModules";
-import { fakeServer } from "./fakeServer";
+import { createFakeServer } from "../support/fakeServer";
 
 // The fakes use no timers, so a few turns of the event loop finish whatever can finish.
 async function settled(work) {
@@ -13,14 +13,10 @@ async function settled(work) {
 	return result;
 }
 
-function fakeModules(phone) {
+function createFakeModules(phone) {
 	const { server, storage, tasks } = phone;
-	async function request({ method = "get", url, headers, data }) {
-		const [status, body] = await server.answer(`${method.toUpperCase()} ${url}`, headers, data);
-		return { status, data: body, headers: { "content-type": "application/json" } };
-	}
 	return {
-		axios: { create: () => ({ request }) },
+		axios: { create: () => ({ request: server.handleRequest }) },
 		"@react-native-async-storage/async-storage": {
 			getItem: async key => storage.get(key) ?? null,
 			setItem: async (key, value) => void storage.set(key, value),
@@ -44,7 +40,7 @@ function fakeModules(phone) {
 /** Loads the app's real photo, push and queue code afresh, as a new process does. */
 function launch(phone) {
 	jest.resetModules();
-	for (const [name, fake] of Object.entries(fakeModules(phone))) jest.doMock(name, () => fake);
+	for (const [name, fake] of Object.entries(createFakeModules(phone))) jest.doMock(name, () => fake);
 	phone.notifications.setAppOpen(true);
 	const device = Object.assign(require("../../services/device").device, {
 		apiUrl: "https://docktally.test",
@@ -88,7 +84,7 @@ function launch(phone) {
 export function paperworkPhone() {
 	const clock = jest.spyOn(Date, "now").mockReturnValue(toMs(at("08:00")));
 	const phone = {
-		server: fakeServer(),
+		server: createFakeServer(),
 		notifications: fakeNotifications(),
 		storage: new Map(),
 		files: new Map(),

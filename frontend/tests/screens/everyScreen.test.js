@@ -29,7 +29,7 @@ const location = {
 	setPace: nothing,
 };
 const network = { onChange: () => () => {} };
-const PATIENCE = { timeout: 30_000 };
+const WAIT_OPTIONS = { timeout: 30_000 };
 
 let server;
 let carrier;
@@ -48,6 +48,12 @@ afterAll(async () => {
 const shapeOf = path => path.replace(/:\w+/g, ":id");
 const paramsIn = path => path.match(/(?<=:)\w+/g) ?? [];
 
+/** The strings outside any Text, which a browser renders and React Native does not. */
+function findRawStrings(node) {
+	if (typeof node === "string") return [node];
+	return node.type === "Text" ? [] : (node.children ?? []).flatMap(findRawStrings);
+}
+
 describe.each(Object.keys(SCREENS))("a %s", role => {
 	const screens = Object.entries(SCREENS[role]);
 
@@ -62,7 +68,7 @@ describe.each(Object.keys(SCREENS))("a %s", role => {
 		await Promise.all([sessionStore.update({ token, user }), primerStore.update({ seen: true })]);
 		const App = createApp({ ...quietServices, location, network, apiUrl: carrier.driver.url });
 		render(<App />);
-		await screen.findAllByRole("heading", {}, PATIENCE);
+		await screen.findAllByRole("heading", {}, WAIT_OPTIONS);
 
 		for (const [address, words] of Object.entries(catalog[role])) {
 			const [name, { path, tab }] = screens.find(
@@ -73,7 +79,8 @@ describe.each(Object.keys(SCREENS))("a %s", role => {
 			);
 			const route = tab ? { name: "Home", params: { screen: name } } : { name, params };
 			await act(async () => navigationRef.reset({ routes: [route] }));
-			expect(await screen.findAllByText(words, { exact: false }, PATIENCE)).not.toHaveLength(0);
+			expect(await screen.findAllByText(words, { exact: false }, WAIT_OPTIONS)).not.toHaveLength(0);
+			expect([screen.toJSON()].flat().flatMap(findRawStrings)).toEqual([]);
 		}
 	});
 });

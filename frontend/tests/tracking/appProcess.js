@@ -48,7 +48,7 @@ export function startProcess({ system, server, disk, tray, withReminders, onSave
 		},
 		"expo-crypto": { randomUUID },
 		"react-native": { Platform: { OS: system.os }, AppState: { addEventListener() {} } },
-		axios: { create: () => native({ request: server.request }) },
+		axios: { create: () => native({ request: server.handleRequest }) },
 		"../../navigation/navigationRef": { navigationRef: { addListener() {} } },
 	};
 	jest.resetModules();

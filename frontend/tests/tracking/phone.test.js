@@ -39,7 +39,7 @@ test("tapped steps carry their fix's evidence, and no coordinates", async () => 
 	await phone.at("09:00").tap("first", "depart");
 	expect(phone.server.events[0]).toMatchObject({ distanceM: 2400, accuracyM: 12, mocked: true });
 	expect(phone.server.events[1]).not.toHaveProperty("distanceM");
-	expect(JSON.stringify(phone.server.bodies)).not.toMatch(/"(lat|lon)/);
+	expect(JSON.stringify(phone.server.requests)).not.toMatch(/"(lat|lon)/);
 });
 
 test("a guessed pin is not fenced, and the phone then watches where it stood", async () => {
@@ -69,6 +69,30 @@ test.each([
 	await phone.poll();
 	expect([phone.system.tasks.size, phone.system.fixesAsked]).toEqual([0, 0]);
 	expect(phone.disk.get("docktally.track")).not.toContain('"lat"');
+});
+
+test("a closed app fences a new load at its next background fix", async () => {
+	const phone = await phoneWith();
+	phone.server.loads.push({ ...loadTo(stopAt("new", 50_000)), id: "new load" });
+	await phone.at("08:15", -900).fix();
+	expect(phone.system.fences()).toMatchObject([{ identifier: "first" }, { identifier: "new" }]);
+});
+
+test("a fix that takes 10 seconds is still attached to a tapped step", async () => {
+	const phone = await phoneWith();
+	await phone.at("08:00", 40, { delayMs: 10_100 }).tap("first", "arrive");
+	await jest.advanceTimersByTimeAsync(10_100);
+	expect(phone.server.events).toMatchObject([{ kind: "arrive", distanceM: 40 }]);
+});
+
+test("stored loads that cannot be read are fetched again", async () => {
+	const phone = await phoneWith();
+	const readValue = phone.disk.get.bind(phone.disk);
+	phone.disk.get = key =>
+		key === "docktally.loads" ? Promise.reject(new Error("Row too big")) : readValue(key);
+	phone.kill();
+	await phone.open();
+	expect(await phone.app.currentLoads()).toHaveLength(1);
 });
 
 test("the server hears of each thing that keeps the phone from tracking, and of its repair", async () => {

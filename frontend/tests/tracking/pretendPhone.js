@@ -3,11 +3,11 @@ import { makeLoad } from "@docktally/rules/tests/loadFixtures";
 import { ms, stepLine, stopAt } from "@docktally/rules/tests/trackFixtures";
 import { Platform } from "react-native";
 import { startProcess } from "./appProcess";
-import { pretendServer } from "./pretendServer";
+import { createFakeServer } from "../support/fakeServer";
 import { fenceEvent, locationAt, pretendSystem } from "./pretendSystem";
 
 const { OS } = Platform;
-const SESSION = { token: "token", user: { id: "driver", role: "driver", remindersOn: true } };
+const SESSION = { token: "driver", user: { id: "driver", role: "driver", remindersOn: true } };
 const MOST_REPLAY_ROUNDS = 10;
 
 // A closed app's timers do not run.
@@ -26,7 +26,7 @@ export function pretendPhone(options) {
 	jest.clearAllTimers();
 	const system = pretendSystem(OS);
 	const disk = new Map([["docktally.session", JSON.stringify({ state: SESSION, version: 1 })]]);
-	const phone = { system, disk, server: pretendServer(), tray: [], ...options };
+	const phone = { system, disk, server: createFakeServer(), tray: [], ...options };
 
 	function running() {
 		if (phone.app && !phone.app.isDead()) return phone.app;

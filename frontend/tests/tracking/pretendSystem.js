@@ -64,10 +64,11 @@ export function pretendSystem(os) {
 			system.registrations += 1;
 			system.replayFences();
 		},
-		getCurrentPositionAsync() {
-			const { meters, accuracy, mocked } = system.receiver;
+		async getCurrentPositionAsync() {
+			const { meters, accuracy, mocked, delayMs } = system.receiver;
 			system.fixesAsked += 1;
 			if (meters === null) throw new Error("Current location is unavailable");
+			if (delayMs) await new Promise(resolve => setTimeout(resolve, delayMs));
 			return locationAt(Date.now(), meters, accuracy, mocked);
 		},
 	};

@@ -4,7 +4,8 @@ import { MINUTE } from "@docktally/rules/units";
 const ANDROID_GAP_MS = 15 * MINUTE;
 
 function isFixDue({ os, task }, sinceMs, movedM) {
-	const { timeInterval, distanceInterval, deferredUpdatesInterval = 0 } = task("options")?.options ?? {};
+	if (!task("options")) return false;
+	const { timeInterval, distanceInterval = 0, deferredUpdatesInterval = 0 } = task("options").options;
 	const gapMs = os === "android" ? Math.max(timeInterval, ANDROID_GAP_MS) : deferredUpdatesInterval;
 	return sinceMs >= gapMs && movedM >= distanceInterval;
 }

@@ -32,11 +32,11 @@ test("Scenario 1: Replayed Exit", async () => {
 
 test("Scenario 2: Repeated Enter", async () => {
 	const phone = await pending();
-	phone.server.signal = () => "none";
+	phone.server.network = "offline";
 	await arrive(phone);
 	await phone.at("08:05", 50).tap("first", "checkIn");
 	phone.at("09:15", 50).kill();
-	phone.server.signal = () => "good";
+	phone.server.network = "online";
 	await Promise.all([phone.enter(), phone.enter()]);
 	expect(phone.steps()).toEqual([ARRIVED, "first checkIn 08:05:00 manual"]);
 	expect(phone.server.refusals).toEqual([]);
@@ -146,9 +146,9 @@ test("Scenario 12: Approximate, then revoked", async () => {
 
 test("Scenario 13: Stuck offline", async () => {
 	const phone = await parked();
-	phone.server.signal = () => "none";
+	phone.server.network = "offline";
 	await phone.at("08:05", 50).tap("first", "checkIn");
-	phone.server.signal = () => "good";
+	phone.server.network = "online";
 	await phone.at("09:31", 50).open();
 	expect(phone.steps()).toEqual([ARRIVED, "first checkIn 08:05:00 manual"]);
 });

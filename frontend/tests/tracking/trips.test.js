@@ -19,11 +19,11 @@ const stay = fc.record({ stayMs: ticks(10, 12), taps: fc.nat(2) });
 const trips = fc.record({
 	stays: fc.oneof({ arbitrary: fc.tuple(stay), weight: 4 }, fc.tuple(stay, stay)),
 	kills: fc.array(fc.tuple(tickNumber, fc.noBias(fc.nat(80))), { minLength: 1, maxLength: 2 }),
-	signals: turns(fc.constantFrom("good", "none", "losesReply")),
+	networkStates: turns(fc.constantFrom("online", "offline", "dropsResponse")),
 	eventDelays: turns(fc.array(ticks(0, 1), { maxLength: 2 })),
 });
 
-function inTurn(values) {
+function cycleThrough(values) {
 	let turn = 0;
 	return () => values[turn++ % values.length];
 }
@@ -47,7 +47,7 @@ function planOf(stays) {
 	return { visits, road: route(waypoints) };
 }
 
-async function drive({ visits, road }, { kills, signals, eventDelays }) {
+async function simulateTrip({ visits, road }, { kills, networkStates, eventDelays }) {
 	const saved = new Set();
 	const onSave = (key, value) =>
 		key === "docktally.outbox" && JSON.parse(value).state.entries.forEach(({ event }) => saved.add(event.id));
@@ -63,11 +63,11 @@ async function drive({ visits, road }, { kills, signals, eventDelays }) {
 		for (const { stop, until, taps } of visits)
 			if (time === until - TICK_MS || time === until) for (const kind of taps) await phone.tap(stop.id, kind);
 	}
-	phone.server.signal = inTurn(signals);
-	await ride(phone, road, { tickMs: TICK_MS, delaysOfEvent: inTurn(eventDelays), eachTick });
+	Object.defineProperty(phone.server, "network", { get: cycleThrough(networkStates) });
+	await ride(phone, road, { tickMs: TICK_MS, delaysOfEvent: cycleThrough(eventDelays), eachTick });
 
 	// The day ends with the app open for a few minutes, and a good signal.
-	phone.server.signal = () => "good";
+	Object.defineProperty(phone.server, "network", { value: "online" });
 	phone.running().fuse = Infinity;
 	await phone.open();
 	for (const minutes of [2, 4])
@@ -78,7 +78,7 @@ async function drive({ visits, road }, { kills, signals, eventDelays }) {
 test("kills, lost signal and lost replies never lose, repeat or reorder a step", async () => {
 	const holds = fc.asyncProperty(trips, async trip => {
 		const plan = planOf(trip.stays);
-		const { server, saved, disk } = await drive(plan, trip);
+		const { server, saved, disk } = await simulateTrip(plan, trip);
 
 		expect({
 			received: server.events.map(event => event.id),
