@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, useMemo } from "react";
+import { Platform } from "react-native";
 import { useStore } from "zustand";
 import { useColors } from "../context/ThemeContext";
 import { useDriverSync } from "../hooks/useDriverSync";
@@ -14,14 +15,17 @@ import { Tabs } from "./Tabs";
 
 const Stack = createNativeStackNavigator();
 
-const pathsOf = entries => Object.fromEntries(entries.map(([name, { path }]) => [name, path]));
+const getPaths = entries => Object.fromEntries(entries.map(([name, { path }]) => [name, path]));
 
-function planFor(role) {
+// On the web every section is a tab, because only tab changes add browser history entries reliably.
+const isTab = screen => (Platform.OS === "web" ? Boolean(screen.icon) : Boolean(screen.tab));
+
+function buildNavigationConfig(role) {
 	const entries = Object.entries(SCREENS[role]);
-	const tabs = entries.filter(([, screen]) => screen.tab);
-	const pages = entries.filter(([, screen]) => !screen.tab);
-	const home = tabs.length ? { Home: { screens: pathsOf(tabs) } } : {};
-	const screens = { ...home, ...pathsOf(pages) };
+	const tabs = entries.filter(([, screen]) => isTab(screen));
+	const pages = entries.filter(([, screen]) => !isTab(screen));
+	const home = tabs.length ? { Home: { screens: getPaths(tabs) } } : {};
+	const screens = { ...home, ...getPaths(pages) };
 	const config = { path: "app", initialRouteName: Object.keys(screens)[0], screens };
 	return { tabs, pages, linking: { prefixes: ["docktally://"], config } };
 }
@@ -34,7 +38,7 @@ const documentTitle = {
 export function RoleNavigator() {
 	const { token, user } = useStore(sessionStore);
 	const role = user?.role ?? "visitor";
-	const { tabs, pages, linking } = useMemo(() => planFor(role), [role]);
+	const { tabs, pages, linking } = useMemo(() => buildNavigationConfig(role), [role]);
 	const { page, card, text, line, blue } = useColors();
 	const colors = { ...DefaultTheme.colors, background: page, card, text, border: line, primary: blue };
 

@@ -8,6 +8,7 @@ import { Tappable } from "../components/Tappable";
 import { Text } from "../components/Text";
 import { useColors } from "../context/ThemeContext";
 import { useIsWide } from "../hooks/useIsWide";
+import { openSection } from "./openSection";
 
 function Section({ name, icon, current, onPress }) {
 	const tone = current ? "blue" : "muted";
@@ -26,24 +27,20 @@ function Section({ name, icon, current, onPress }) {
 	);
 }
 
-/** At a desk, puts the role's sections beside every screen. */
-export function SideBarFrame({ screens, state, navigation, children }) {
+/** At desktop width, renders a side bar of the role's sections beside `children`. */
+export function SideBarFrame({ screens, state, children }) {
 	const { card, line } = useColors();
 	const { top } = useSafeAreaInsets();
 	const sections = Object.entries(screens).filter(([, screen]) => screen.icon);
-	const shown = useIsWide() && sections.length > 0;
+	const isVisible = useIsWide() && sections.length > 0;
 	const route = state.routes[state.index];
 	const focused =
 		route.name === "Home" ? (getFocusedRouteNameFromRoute(route) ?? sections[0][0]) : route.name;
 	const current = screens[focused].section ?? focused;
-	const open = name =>
-		navigation.navigate(...(screens[name].tab ? ["Home", { screen: name }] : [name, undefined]), {
-			pop: true,
-		});
 
 	return (
 		<View style={styles.frame}>
-			{shown && (
+			{isVisible && (
 				<Stack
 					gap={0}
 					role="navigation"
@@ -59,7 +56,7 @@ export function SideBarFrame({ screens, state, navigation, children }) {
 							name={name}
 							icon={icon}
 							current={name === current}
-							onPress={() => open(name)}
+							onPress={() => openSection(name)}
 						/>
 					))}
 				</Stack>

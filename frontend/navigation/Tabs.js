@@ -30,12 +30,13 @@ export function Tabs({ tabs }) {
 			screenLayout={({ children }) => <TabPage>{children}</TabPage>}
 			tabBar={bar => !wide && <BottomTabBar {...bar} />}
 		>
-			{tabs.map(([name, { component, icon }]) => (
+			{tabs.map(([name, { component, icon, tab }]) => (
 				<Tab.Screen
 					key={name}
 					name={name}
 					component={component}
 					options={{
+						tabBarItemStyle: !tab && styles.hiddenItem,
 						tabBarIcon: ({ focused }) => (
 							<Icon name={focused ? icon : `${icon}-outline`} tone={focused ? "blue" : "muted"} size={24} />
 						),
@@ -48,6 +49,7 @@ export function Tabs({ tabs }) {
 
 const styles = StyleSheet.create({
 	page: { flex: 1 },
+	hiddenItem: { display: "none" },
 	behind: { visibility: "hidden" },
 	label: { fontFamily: TYPE.control.fontFamily, fontWeight: "normal", fontSize: 11, lineHeight: 15 },
 });

@@ -4,6 +4,7 @@ import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { ItemRow } from "../../components/ItemRow";
 import { Screen } from "../../components/Screen";
+import { openSection } from "../../navigation/openSection";
 import { ImportCounts } from "./ImportCounts";
 import { IMPORT_KINDS } from "./importKinds";
 import { importRequests } from "./importRequests";
@@ -54,7 +55,7 @@ export function ImportResult({ kind, file, choices, result, onStartOver }) {
 							tone="blue"
 							title={`${formatCount(newCustomers, "new customer")} to complete`}
 							detail="Add the e-mail address that claims go to."
-							onPress={() => navigation.navigate("Customers")}
+							onPress={() => openSection("Customers")}
 						/>
 					)}
 				</Card>
