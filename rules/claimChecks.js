@@ -17,8 +17,8 @@ export const billedStops = load => load.stops.filter(stop => stop.detentionCents
 export const stepAt = (load, stop, kind) =>
 	load.events.find(event => event.stopId === stop.id && event.kind === kind);
 
-function onTime(load, stop) {
-	if (!stop.appointmentAt) return pass("No appointment to be late for");
+function checkPunctuality(load, stop) {
+	if (!stop.appointmentAt) return { ...pass("No appointment to be late for"), packetLabel: null };
 	const late = minutesLate(stop);
 	if (!late) return pass("On time for the appointment");
 	const label = `Arrived ${formatMinutes(late)} late`;
@@ -33,12 +33,13 @@ function byGps(load, stop) {
 	return gap(`${arrival} arrival, ${departure === "GPS" ? departure : departure.toLowerCase()} departure`);
 }
 
-function toldInTime(load, stop) {
+function checkNoticeTime(load, stop) {
 	const toldAt = getFirstNoticeTime(load, stop);
 	if (!toldAt) return gap("Not told about the detention");
 	const minutes = Math.round((stopClock(load, stop).freeEndsAt - toMs(toldAt)) / MINUTE);
 	if (minutes < 0) return gap(`Told ${formatMinutes(-minutes)} after detention began`);
-	return pass(minutes ? `Told ${formatMinutes(minutes)} before detention` : "Told as detention began");
+	const timing = minutes ? `${formatMinutes(minutes)} before detention` : "as detention began";
+	return { ...pass(`Told ${timing}`), packetLabel: `You were notified ${timing}` };
 }
 
 function paperwork(load, stop) {
@@ -60,12 +61,15 @@ function inTime({ load, customer, sentAt }, now) {
 	return [gap(sentAt ? "Sent after the deadline" : "The deadline has passed")];
 }
 
-/** What a broker will check before paying a claim, as `{ok, label, place?}`. A gap warns and never blocks. */
+/**
+ * What a broker will check before paying a claim, as `{ok, label, packetLabel?, place?}`. A gap warns and never
+ * blocks. `packetLabel` replaces `label` in the PDF, and null omits the check there.
+ */
 export function brokerChecks(claim, now) {
 	const load = claimedLoad(claim);
 	const needing = type => load.stops.filter(stop => stop.arrivedAt && requiredDocumentType(stop) === type);
 	return [
-		...[onTime, byGps, toldInTime].flatMap(check => checkEach(load, billedStops(load), check)),
+		...[checkPunctuality, byGps, checkNoticeTime].flatMap(check => checkEach(load, billedStops(load), check)),
 		...inTime(claim, now),
 		...DOCUMENT_TYPES.flatMap(type => checkEach(load, needing(type), paperwork)),
 	];

@@ -22,11 +22,15 @@ export const signUpBody = z
 		companyName: clearable(name),
 		inviteCode: clearable(code),
 	})
-	.superRefine(({ companyName, inviteCode }, context) => {
-		if (Boolean(companyName) !== Boolean(inviteCode)) return;
-		const message = "Give either a company name or an invite code.";
-		for (const field of ["companyName", "inviteCode"])
-			context.addIssue({ code: "custom", path: [field], message });
+	.superRefine((body, context) => {
+		if (Boolean(body.companyName) !== Boolean(body.inviteCode)) return;
+		const fields = ["companyName", "inviteCode"];
+		const blankFields = fields.filter(field => body[field] === null);
+		const [paths, message] =
+			blankFields.length === 1
+				? [blankFields, "This is required."]
+				: [fields, "Give either a company name or an invite code."];
+		for (const path of paths) context.addIssue({ code: "custom", path: [path], message });
 	});
 
 export const signInBody = z.object({ email, password: typedPassword });

@@ -18,11 +18,12 @@ export function backdateLoads(databaseUrl, companyId) {
 		INSERT INTO notices (company_id, customer_id, load_id, stop_id, kind, status, recipient, created_at, sent_at)
 		SELECT stops.company_id, customer_id, load_id, stops.id, kind, 'sent', email, at, at
 		FROM stops JOIN loads ON loads.id = load_id JOIN customers ON customers.id = customer_id, LATERAL (VALUES
-			('warning', appointment_at + interval '90 minutes'),
-			('started', appointment_at + interval '120 minutes'),
+			('warning', greatest(appointment_at, arrived_at) + interval '90 minutes'),
+			('started', greatest(appointment_at, arrived_at) + interval '120 minutes'),
 			('departed', departed_at)
 		) mail (kind, at)
-		WHERE stops.company_id = ${company} AND claim_window_hours IS NOT NULL AND detention_cents > 0`,
+		WHERE stops.company_id = ${company} AND claim_window_hours IS NOT NULL AND at < now()
+			AND (detention_cents > 0 OR stops.status NOT IN ('pending', 'departed'))`,
 	);
 }
 

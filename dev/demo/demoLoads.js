@@ -1,3 +1,4 @@
+import { placeLabel } from "@docktally/rules/labels";
 import { DAY, HOUR, MINUTE, toIso } from "@docktally/rules/units";
 import { addPhoto } from "../../backend/tests/support/photos.js";
 
@@ -13,12 +14,15 @@ export async function addDemoLoads({ dispatcher, drivers, facilities, customers 
 	const now = Date.now();
 	let count = 0;
 
-	function assign(driver, firstAppointment) {
+	function assignLoad(driver, firstAppointment) {
 		const number = count++;
 		const { id: customerId, policy } = customers[(number + Math.floor(number / 6)) % customers.length];
-		const stops = [number, number + 1 + (number % 5)].map((place, index) => ({
+		const origin = facilities[number % facilities.length];
+		const destinations = facilities.filter(facility => placeLabel(facility) !== placeLabel(origin));
+		const destination = destinations[Math.floor(number / 2) % destinations.length];
+		const stops = [origin, destination].map((facility, index) => ({
 			type: index ? "delivery" : "pickup",
-			facilityId: facilities[place % facilities.length].id,
+			facilityId: facility.id,
 			appointmentAt: toIso(onTheHalfHour(firstAppointment + index * 14 * HOUR)),
 		}));
 		const references = { reference: `RF-${20340 + number}`, customerReference: `${884100 + number * 37}` };
@@ -47,7 +51,7 @@ export async function addDemoLoads({ dispatcher, drivers, facilities, customers 
 	const finished = [];
 	for (let age = HISTORY_LOADS; age > 0; age--) {
 		const driver = drivers[age % drivers.length];
-		let load = await assign(driver, now - 8 * HOUR - age * 15 * HOUR);
+		let load = await assignLoad(driver, now - 8 * HOUR - age * 15 * HOUR);
 		for (const [index, stop] of load.stops.entries()) {
 			const { usualMinutes } = facilities.find(facility => facility.id === stop.facilityId);
 			const arrivedAt = Date.parse(stop.appointmentAt) - Math.round(scatter(age + index) * 25) * MINUTE;
@@ -64,9 +68,9 @@ export async function addDemoLoads({ dispatcher, drivers, facilities, customers 
 
 	for (const [index, minutesOnSite] of [372, 167, 108, 24].entries()) {
 		const arrivedAt = now - minutesOnSite * MINUTE;
-		const { stops } = await assign(drivers[index + 1], arrivedAt - 10 * MINUTE);
+		const { stops } = await assignLoad(drivers[index + 1], arrivedAt - 10 * MINUTE);
 		await work(drivers[index + 1], stops[0], arrivedAt, 400);
 	}
-	for (const dueIn of [-2.25 * HOUR, DAY]) await assign(drivers[0], now + dueIn);
+	for (const dueIn of [-2.25 * HOUR, DAY]) await assignLoad(drivers[0], now + dueIn);
 	return finished;
 }

@@ -36,5 +36,5 @@ export const CARRIER = {
 	address: "18 Depot St, Memphis, TN 38103",
 	phone: "(901) 555-0142",
 	mcNumber: "000142",
-	payTo: "By check to Ridgeway Freight, PO Box 142, Memphis, TN 38101",
+	payTo: "Ridgeway Freight\nPO Box 142, Memphis, TN 38101",
 };

@@ -5,6 +5,7 @@ import { sourceLabel } from "@docktally/rules/evidence";
 import { formatMoney } from "@docktally/rules/format";
 import { appointmentLabel, STOP_TYPE_LABELS } from "@docktally/rules/labels";
 import { formatLocal } from "@docktally/rules/localTime";
+import { policySentence } from "@docktally/rules/policySentence";
 import { stopClock } from "@docktally/rules/stopClock";
 import { dateOn, loadNumber } from "../packet/claimWording.js";
 
@@ -24,7 +25,7 @@ function stopParagraph(load, stop) {
 	);
 }
 
-function request(claim) {
+function buildRequestParagraphs(claim) {
 	const load = claimedLoad(claim);
 	return [
 		lines(
@@ -33,6 +34,7 @@ function request(claim) {
 			"The attached PDF has the full record. Please reply to confirm that it is approved.",
 		),
 		...billedStops(load).map(stop => stopParagraph(load, stop)),
+		`Terms: ${policySentence(load.policy)}`,
 	];
 }
 
@@ -48,7 +50,9 @@ const reminder = claim => [
 /** The text of the mail for a ledger entry of kind "sent" or "followUp". */
 export function claimLetter(claim, { kind, note }, sender) {
 	const { name, phone, mcNumber, payTo } = claim.company;
-	const [opening, ...stops] = kind === "followUp" ? reminder(claim) : request(claim);
+	const [opening, ...details] = kind === "followUp" ? reminder(claim) : buildRequestParagraphs(claim);
 	const signature = lines(sender.name, name, mcNumber && `MC ${mcNumber}`, phone);
-	return [opening, note, ...stops, payTo && lines("Pay to:", payTo), signature].filter(Boolean).join("\n\n");
+	return [opening, note, ...details, payTo && lines("Pay to:", payTo), signature]
+		.filter(Boolean)
+		.join("\n\n");
 }

@@ -1,11 +1,15 @@
 import { randomUUID } from "node:crypto";
 import { documentRefusal } from "@docktally/rules/documentLimit";
+import pLimit from "p-limit";
 import { UniqueConstraintError } from "sequelize";
 import { conflict, isRollbackCertain } from "../../errors.js";
 import { afterLoadChange } from "../loads/loadChanges.js";
 import { findLoad, lockLoad, lockLoadOfStop } from "../loads/loadReader.js";
 import { encodePhoto } from "./photoEncoding.js";
 import { getDiskUsage, queueSweep, readPhoto, removeFiles, writeFiles } from "./photoFiles.js";
+
+// Bounds the photos in memory, and leaves two of libuv's four threads for other I/O. Queued uploads stay on disk.
+const limitUploads = pLimit(2);
 
 function documentJson(row) {
 	const { companyId, bytes, withdrawnAt, ...document } = row.get();
@@ -33,15 +37,18 @@ async function saveDocument(tx, values) {
 	return row;
 }
 
+async function storeUpload(scope, loadId, upload) {
+	const files = await encodePhoto(upload);
+	return { bytes: getDiskUsage(files), storageKey: await writeFiles(scope, loadId, files) };
+}
+
 /** Adds a photo to a stop, once however often it is sent. Its files are on disk before its row exists. */
 export async function addDocument(scope, { id = randomUUID(), ...fields }, upload) {
 	const { loadId } = await scope.stops.find(fields.stopId);
 	const repeat = await scope.documents.findOne({ where: { id } });
 	if (repeat) return documentJson(repeat);
 
-	const files = await encodePhoto(upload);
-	const bytes = getDiskUsage(files);
-	const storageKey = await writeFiles(scope, loadId, files);
+	const { bytes, storageKey } = await limitUploads(storeUpload, scope, loadId, upload);
 	try {
 		const row = await scope.transaction(tx => saveDocument(tx, { ...fields, id, loadId, storageKey, bytes }));
 		if (row.storageKey !== storageKey) await removeFiles(storageKey);

@@ -1,14 +1,10 @@
 import { MAX } from "@docktally/rules/limits";
-import pLimit from "p-limit";
 import sharp from "sharp";
 import { badField, tooLarge } from "../../errors.js";
 import { resizeJpeg, resizeJpegInChildProcess } from "./resizeJpeg.js";
 
 const THUMBNAIL_SIDE_PX = 400;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
-
-// sharp decodes on libuv's four threads, which file I/O needs too. A queued upload stays on disk.
-const limitUploads = pLimit(2);
 
 function rejectPhoto() {
 	throw badField("photo", "The photo must be a whole JPEG file.");
@@ -32,8 +28,7 @@ async function normalizeJpeg(jpeg) {
 }
 
 /** Resolves to `{photo, thumbnail}` without location metadata, for the JPEG that `upload.read()` returns. */
-export const encodePhoto = upload =>
-	limitUploads(async () => {
-		const photo = await normalizeJpeg(await upload.read().catch(rejectPhoto));
-		return { photo, thumbnail: (await resizeJpeg(photo, THUMBNAIL_SIDE_PX, 70)) ?? rejectPhoto() };
-	});
+export async function encodePhoto(upload) {
+	const photo = await normalizeJpeg(await upload.read().catch(rejectPhoto));
+	return { photo, thumbnail: (await resizeJpeg(photo, THUMBNAIL_SIDE_PX, 70)) ?? rejectPhoto() };
+}

@@ -6,6 +6,7 @@ import { getCustomerNotices, NOTICE_LABELS } from "@docktally/rules/notices";
 import { stopClock } from "@docktally/rules/stopClock";
 import { stepAt } from "@docktally/rules/claimChecks";
 import { stopTimeline } from "@docktally/rules/timeline";
+import { MINUTE, toMs } from "@docktally/rules/units";
 import {
 	body,
 	heading,
@@ -23,12 +24,17 @@ import {
 const STEP_COLUMNS = { shares: [4, 7, 2.6, 11], after: 2 };
 const NOTICE_COLUMNS = { shares: [4, 7, 14.1], after: 2 };
 
+// A GPS departure is sent after the 3-minute debounce.
+const USUAL_UPLOAD_DELAY_MS = 5 * MINUTE;
+
 const SOURCES =
 	"GPS: the driver's phone crossed the facility's fence. Manual: the driver tapped it. " +
 	"Estimated: the phone missed the crossing, and this is the nearest time at which it was seen on site. " +
 	"Corrected: changed by a dispatcher, for the reason given.";
 
 const localAt = stop => time => formatLocal(time, stop.facility.timeZone);
+
+const isReceivedLate = ({ at, receivedAt }) => toMs(receivedAt) - toMs(at) > USUAL_UPLOAD_DELAY_MS;
 
 function drawSteps(doc, { claim, load }, stop) {
 	const local = localAt(stop);
@@ -37,7 +43,7 @@ function drawSteps(doc, { claim, load }, stop) {
 		const evidence = [
 			recorded && `Recorded as ${local(recorded.at)} (${sourceLabel(recorded)})`,
 			evidenceLine(event),
-			event.receivedAt && `Received ${local(event.receivedAt)}`,
+			isReceivedLate(event) && `Received ${local(event.receivedAt)}`,
 			...eventDoubts(event),
 		];
 		row(

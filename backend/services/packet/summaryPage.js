@@ -58,7 +58,9 @@ function drawSupport(doc, claim, at) {
 	const { documents } = claim.load;
 	// Every source is in the table above. This lists only what holds for the whole claim.
 	const passed = brokerChecks(claim, at).filter(check => check.ok && !check.place);
-	const ticks = passed.map(check => body(`✓ ${check.label}`));
+	const ticks = passed.flatMap(({ label, packetLabel = label }) =>
+		packetLabel ? body(`✓ ${packetLabel}`) : [],
+	);
 	const half = Math.ceil(ticks.length / 2);
 	const photos = documents.length ? `, and ${formatCount(documents.length, "photo")} of the paperwork` : "";
 	section(doc, "In support");
