@@ -1,6 +1,6 @@
 import { MAGNOLIA, minutesAgo, newLogin, POLICY } from "../backend/tests/support/carrier.js";
 import { button, field, fillIn, goTo, text } from "./support/controls.js";
-import { expect, test } from "./support/fixtures.js";
+import { expect, PHONE, test } from "./support/fixtures.js";
 import { inspect } from "./support/inspect.js";
 
 async function truckOnSite({ assign, step }, minutes, fields) {
@@ -152,4 +152,13 @@ test("a dispatcher adds a customer, and completes one that an import added", asy
 	await fillIn(page, { Name: "Cardinal Freight", "E-mail for claims": "ap@cardinal.example" });
 	await button(page, "Add customer").click();
 	await expect(button(page, "Customer: Cardinal Freight")).toBeVisible();
+});
+
+test("the needs count includes the items beyond a list's limit", async ({ carrier, open }) => {
+	const customer = { name: "Northline Logistics", email: "claims@example.com", claimWindowHours: 48 };
+	const { id: customerId } = await carrier.dispatcher.post("/customers", customer);
+	await Promise.all(Array.from({ length: 22 }, () => carrier.completeLoad({ customerId })));
+	const page = await open(carrier.dispatcher, "board", { viewport: PHONE });
+	await page.getByRole("radio", { name: "Needs you (22)" }).press("Space");
+	await expect(text(page, "2 less urgent items")).toBeVisible();
 });

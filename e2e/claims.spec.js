@@ -76,6 +76,7 @@ test("a load goes from its first notice through the mailed claim to paid", async
 	await expect(text(page, "POD attached")).toBeVisible();
 
 	await button(page, "Send to broker").click();
+	await expect(group(page, "Warnings")).toContainText("Doesn't say where to pay");
 	await button(page, "Send now").click();
 	await expect(group(page, "History")).toContainText(`Claim mailed to ${claimsDesk}`);
 	const mail = await server.mailbox.next(claimsDesk);

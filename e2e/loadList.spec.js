@@ -76,3 +76,25 @@ test("reports chart any period, and the editor shows a facility's usual wait", a
 	await page.reload();
 	await expect(text(page, "Week of Jun 2, 2025")).toBeVisible();
 });
+
+test("after a save, a hidden list refetches only when it is shown again", async ({ carrier, open }) => {
+	await carrier.assign();
+	// With no socket, only the save can cause a refetch.
+	const prepare = page => page.routeWebSocket(/socket\.io/, () => {});
+	const page = await open(carrier.dispatcher, "loads", { prepare });
+	await expect(button(page, /RF-20401/)).toContainText("Magnolia Cold Storage");
+	let listRequestCount = 0;
+	page.on("request", request => {
+		if (new URL(request.url()).pathname === "/loads") listRequestCount++;
+	});
+
+	await goTo(page, "Facilities");
+	await button(page, /^Magnolia/).click();
+	await field(page, "Name").fill("Magnolia North");
+	await button(page, "Save").click();
+	await expect(button(page, /^Magnolia North/)).toBeVisible();
+	expect(listRequestCount).toBe(0);
+
+	await goTo(page, "Loads");
+	await expect(button(page, /RF-20401/)).toContainText("Magnolia North");
+});

@@ -8,21 +8,31 @@ import { Text } from "./Text";
 /** One choice among a few `options: [{value, label}]`. */
 export function Chips({ label, options, value, onChange }) {
 	const colors = useColors();
-	const resting = { backgroundColor: colors.card, borderColor: colors.line };
+	const defaultStyle = { backgroundColor: colors.card, borderColor: colors.line };
+	const selectedStyle = { ...colors.tint("blue"), borderColor: colors.blue };
+
+	// Pressable handles the space bar only for role="button".
+	function selectOnSpace(event, optionValue) {
+		if (event.key !== " ") return;
+		event.preventDefault();
+		onChange(optionValue);
+	}
+
 	return (
 		<Row wrap gap={8} role="radiogroup" aria-label={label} style={styles.group}>
 			{options.map(option => {
-				const chosen = option.value === value;
+				const isSelected = option.value === value;
 				return (
 					<Tappable
 						key={option.label}
 						role="radio"
-						aria-checked={chosen}
+						aria-checked={isSelected}
 						onPress={() => onChange(option.value)}
-						style={[styles.chip, chosen ? colors.tint("blue") : resting]}
+						onKeyDown={event => selectOnSpace(event, option.value)}
+						style={[styles.chip, isSelected ? selectedStyle : defaultStyle]}
 					>
-						{chosen && <Icon name="checkmark" tone="blue" size={15} />}
-						<Text variant="smallStrong" tone={chosen ? "blue" : "text"}>
+						{isSelected && <Icon name="checkmark" tone="blue" size={15} />}
+						<Text variant="smallStrong" tone={isSelected ? "blue" : "text"}>
 							{option.label}
 						</Text>
 					</Tappable>

@@ -19,15 +19,26 @@ export const EmptyState = ({ icon, tone = "blue", title, message, action }) => (
 	</Stack>
 );
 
-export const ErrorState = ({ error, onRetry }) => (
-	<EmptyState
-		icon={error.status ? "alert-circle-outline" : "cloud-offline-outline"}
-		tone="red"
-		title="This didn't load"
-		message={error.message}
-		action={{ label: "Retry", icon: "refresh", onPress: onRetry }}
-	/>
-);
+export function ErrorState({ error, onRetry }) {
+	if (error.status === 404) {
+		return (
+			<EmptyState
+				icon="search-outline"
+				title="Not found"
+				message={`${error.message} Go back and choose another.`}
+			/>
+		);
+	}
+	return (
+		<EmptyState
+			icon={error.status ? "alert-circle-outline" : "cloud-offline-outline"}
+			tone="red"
+			title="This didn't load"
+			message={error.message}
+			action={{ label: "Retry", icon: "refresh", onPress: onRetry }}
+		/>
+	);
+}
 
 const styles = StyleSheet.create({
 	frame: {

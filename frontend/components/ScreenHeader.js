@@ -21,16 +21,24 @@ export function ScreenHeader({ title, subtitle, back, badge, actions }) {
 					/>
 				)}
 				<Stack gap={1} style={[styles.names, !wide && styles.filling]}>
-					<Text variant={back && !wide ? "heading" : "title"} role="heading" aria-level={1} numberOfLines={2}>
-						{title}
-					</Text>
+					<Row>
+						<Text
+							variant={back && !wide ? "heading" : "title"}
+							role="heading"
+							aria-level={1}
+							numberOfLines={2}
+						>
+							{title}
+						</Text>
+						{wide && badge}
+					</Row>
 					{Boolean(subtitle) && (
 						<Text variant="small" tone="muted" numberOfLines={2}>
 							{subtitle}
 						</Text>
 					)}
 				</Stack>
-				{badge}
+				{!wide && badge}
 			</Row>
 			{actions && (
 				<Row wrap gap={8} style={styles.actions}>

@@ -1,14 +1,16 @@
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet } from "react-native";
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColors } from "../context/ThemeContext";
 import { useIsWide } from "../hooks/useIsWide";
+import { useRestoreFocus } from "../hooks/useRestoreFocus";
 import { IconButton } from "./Button";
 import { Card } from "./Card";
-import { Row } from "./Layout";
+import { Row, Stack } from "./Layout";
 import { Text } from "./Text";
 
-/** A dialog, under the thumb on a phone and centred at a desk. It is open for as long as it is rendered. */
-export function Sheet({ title, onClose, children }) {
+/** A modal dialog, open while mounted: a bottom sheet on a phone, centred at desktop width. `footer` doesn't scroll. */
+export function Sheet({ title, footer, onClose, children }) {
+	useRestoreFocus();
 	const { top, bottom } = useSafeAreaInsets();
 	const backdrop = {
 		backgroundColor: useColors().backdrop,
@@ -23,9 +25,15 @@ export function Sheet({ title, onClose, children }) {
 			onRequestClose={onClose}
 		>
 			<KeyboardAvoidingView behavior="padding" style={[styles.backdrop, backdrop]}>
+				{/* Not a Pressable, which would take the dialog's initial keyboard focus. */}
+				<View
+					style={StyleSheet.absoluteFill}
+					onStartShouldSetResponder={() => true}
+					onResponderRelease={() => onClose()}
+				/>
 				<Card style={[styles.sheet, { marginTop: top + 12, marginBottom: bottom + 12 }]}>
 					<Row style={styles.header}>
-						<Text variant="heading" role="heading" aria-level={2} grow>
+						<Text variant="heading" role="heading" aria-level={2} numberOfLines={2} grow>
 							{title}
 						</Text>
 						<IconButton icon="close" label="Close" tone="muted" onPress={onClose} />
@@ -33,6 +41,11 @@ export function Sheet({ title, onClose, children }) {
 					<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
 						{children}
 					</ScrollView>
+					{footer && (
+						<Stack gap={10} style={styles.footer}>
+							{footer}
+						</Stack>
+					)}
 				</Card>
 			</KeyboardAvoidingView>
 		</Modal>
@@ -44,4 +57,5 @@ const styles = StyleSheet.create({
 	sheet: { width: "100%", maxWidth: 520, flexShrink: 1, padding: 0, gap: 0, borderRadius: 24 },
 	header: { paddingLeft: 18, paddingRight: 6, paddingTop: 8 },
 	content: { padding: 18, paddingTop: 4, gap: 12 },
+	footer: { padding: 18, paddingTop: 8 },
 });

@@ -21,4 +21,4 @@ export const SectionLabel = props => (
 	<Text variant="label" tone="muted" role="heading" aria-level={2} {...props} />
 );
 
-const styles = StyleSheet.create({ shrink: { flexShrink: 1 }, grow: { flex: 1 } });
+const styles = StyleSheet.create({ shrink: { flexShrink: 1 }, grow: { flex: 1, minWidth: 0 } });

@@ -8,23 +8,25 @@ import { useToast } from "../context/ToastContext";
  */
 export function useApiForm({ defaultValues, save, success, onSaved }) {
 	const form = useForm({ defaultValues });
+	const { isSubmitting } = form.formState;
 	const toast = useToast();
-	const queries = useQueryClient();
+	const queryClient = useQueryClient();
+
+	function showErrors({ message, fields = {} }) {
+		for (const [name, fieldMessage] of Object.entries(fields)) form.setError(name, { message: fieldMessage });
+		if (!Object.values(fields).includes(message)) form.setError("root.server", { message });
+		const [firstName] = Object.keys(fields);
+		if (firstName) form.setFocus(firstName);
+	}
 
 	const submit = form.handleSubmit(async values => {
 		let result;
 		try {
 			result = await save(values);
-		} catch ({ message, fields = {} }) {
-			Object.entries(fields).forEach(([name, text], index) =>
-				form.setError(name, { message: text }, { shouldFocus: index === 0 }),
-			);
-			const repeatsField = Object.values(fields).includes(message);
-			return form.setError("root.server", {
-				message: repeatsField ? "Some details need correcting." : message,
-			});
+		} catch (error) {
+			return showErrors(error);
 		}
-		queries.invalidateQueries();
+		queryClient.invalidateQueries();
 		if (success) toast(success);
 		await onSaved?.(result);
 	});
@@ -32,6 +34,8 @@ export function useApiForm({ defaultValues, save, success, onSaved }) {
 	return {
 		...form,
 		submit() {
+			// Enter in an input bypasses the disabled button.
+			if (isSubmitting) return;
 			// A message on a field that no input owns would otherwise block every later try.
 			form.clearErrors();
 			return submit();

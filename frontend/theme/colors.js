@@ -1,15 +1,15 @@
-const tinted = (tones, surfaces) => ({
+/** `fills` holds the background for text of each tone, with a contrast of at least 4.5. */
+const createPalette = ({ tones, fills, surfaces }) => ({
 	...surfaces,
 	...tones,
 	button: "#1A6BFF",
 	onButton: "#FFFFFF",
-	/** The fill and hairline behind text of one tone. The fill is faint enough to keep a contrast of 4.5. */
-	tint: tone => ({ backgroundColor: `${tones[tone]}12`, borderColor: `${tones[tone]}40` }),
+	tint: tone => ({ backgroundColor: fills[tone], borderColor: `${tones[tone]}40` }),
 });
 
 export const PALETTES = {
-	light: tinted(
-		{
+	light: createPalette({
+		tones: {
 			text: "#1B1916",
 			muted: "#6D6359",
 			blue: "#155BDB",
@@ -17,7 +17,8 @@ export const PALETTES = {
 			amber: "#8F5600",
 			red: "#C0271D",
 		},
-		{
+		fills: { muted: "#F5F3F0", blue: "#EDF3FF", green: "#E9F5F0", amber: "#FCF4E4", red: "#FCEEED" },
+		surfaces: {
 			page: "#F0EDE7",
 			card: "#FFFFFF",
 			well: "#F7F4EF",
@@ -25,9 +26,9 @@ export const PALETTES = {
 			outline: "#968C80",
 			backdrop: "#1B191680",
 		},
-	),
-	dark: tinted(
-		{
+	}),
+	dark: createPalette({
+		tones: {
 			text: "#FFFFFF",
 			muted: "#93A3BE",
 			blue: "#6BAAFA",
@@ -35,7 +36,8 @@ export const PALETTES = {
 			amber: "#F5A623",
 			red: "#F87171",
 		},
-		{
+		fills: { muted: "#171F30", blue: "#142036", green: "#10242E", amber: "#202024", red: "#211C2B" },
+		surfaces: {
 			page: "#060B18",
 			card: "#0D1424",
 			well: "#131C30",
@@ -43,5 +45,5 @@ export const PALETTES = {
 			outline: "#5B6A85",
 			backdrop: "#000000B3",
 		},
-	),
+	}),
 };

@@ -1,35 +1,27 @@
 import { dotted } from "@docktally/rules/format";
-import { useState } from "react";
-import { Button } from "../Button";
-import { FormSheet } from "../forms/FormSheet";
 import { PickerField } from "../forms/PickerField";
 import { TextField } from "../forms/TextField";
 import { AddressField } from "./AddressField";
 import { facilityForm } from "./facilityForm";
 import { FenceFields } from "./FenceFields";
 
-const describe = ({ name, address, approximate }) => ({
+const describeFacility = ({ name, address, approximate }) => ({
 	icon: "business-outline",
 	tone: approximate ? "amber" : "muted",
 	title: name,
 	detail: dotted(address, approximate && "pin to place"),
 });
 
-function NewFacility({ onSaved }) {
-	const [open, setOpen] = useState(false);
-	return (
+const CREATION_FORM = {
+	...facilityForm(),
+	children: (
 		<>
-			<Button icon="add" label="New facility" onPress={() => setOpen(true)} />
-			{open && (
-				<FormSheet {...facilityForm()} onSaved={onSaved} onClose={() => setOpen(false)}>
-					<TextField autoFocus name="name" label="Name" />
-					<AddressField />
-					<FenceFields mapHeight={164} />
-				</FormSheet>
-			)}
+			<TextField autoFocus name="name" label="Name" autoCapitalize="words" />
+			<AddressField />
+			<FenceFields mapHeight={164} />
 		</>
-	);
-}
+	),
+};
 
 /** Picks one of the company's facilities, or adds one without leaving the form. */
 export const FacilityField = props => (
@@ -37,8 +29,8 @@ export const FacilityField = props => (
 		path="/facilities"
 		placeholder="Choose a facility"
 		emptyMessage="You have no facilities yet."
-		describe={describe}
-		extra={pick => <NewFacility onSaved={pick} />}
+		describe={describeFacility}
+		creationForm={CREATION_FORM}
 		{...props}
 	/>
 );

@@ -1,7 +1,7 @@
 import { isOnEarth } from "@docktally/rules/coordinates";
 import { RADIUS_M } from "@docktally/rules/limits";
 import { useWatch } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { Linking, StyleSheet, View } from "react-native";
 import { useColors } from "../../context/ThemeContext";
 import { useIsWide } from "../../hooks/useIsWide";
 import { useSetPin } from "../../hooks/useSetPin";
@@ -13,12 +13,17 @@ import { FenceMap } from "../map/FenceMap";
 import { Text } from "../Text";
 import { CoordinateField } from "./CoordinateField";
 
-const drawable = radiusM =>
+const clampRadius = radiusM =>
 	Math.min(Math.max(Number(radiusM) || RADIUS_M.default, RADIUS_M.min), RADIUS_M.max);
+
+const openMapSearch = address =>
+	Linking.openURL(`https://www.google.com/maps/search/?api=1&query=${encodeURIComponent(address)}`);
 
 /** A facility's pin and radius, on a map and as numbers. */
 export function FenceFields({ mapHeight }) {
-	const [lat, lon, radiusM, approximate] = useWatch({ name: ["lat", "lon", "radiusM", "approximate"] });
+	const [lat, lon, radiusM, approximate, address] = useWatch({
+		name: ["lat", "lon", "radiusM", "approximate", "address"],
+	});
 	const setPin = useSetPin();
 	const { line } = useColors();
 	const wide = useIsWide();
@@ -28,9 +33,9 @@ export function FenceFields({ mapHeight }) {
 			{hasPin ? (
 				<View style={[styles.map, { borderColor: line }]}>
 					<FenceMap
-						fence={{ lat, lon, radiusM: drawable(radiusM), approximate }}
+						fence={{ lat, lon, radiusM: clampRadius(radiusM), approximate }}
 						height={mapHeight ?? (wide ? 300 : 240)}
-						onPlace={setPin}
+						onMovePin={setPin}
 					/>
 				</View>
 			) : (
@@ -40,17 +45,17 @@ export function FenceFields({ mapHeight }) {
 					message="Search for the address, or enter its coordinates."
 				/>
 			)}
-			{/* Below the map, which then stays put when placing the pin takes this away. */}
+			{/* Below the map, so that hiding the banner doesn't shift the map under the pointer. */}
 			{approximate && (
 				<Banner
 					icon="location-outline"
-					message="This pin is a guess, so it isn't geofenced. Move it to the dock."
-					action={{ label: "It's right", onPress: () => setPin({ lat, lon }) }}
+					message="This pin is a guess, so it isn't geofenced. Look up the dock and paste its coordinates."
+					action={{ label: "Look up", onPress: () => openMapSearch(address) }}
 				/>
 			)}
 			<Text variant="small" tone="muted">
-				{hasPin && "Tap the map or drag the pin. "}
-				You can paste coordinates or a map link into either box.
+				Paste coordinates or a map link into either box.
+				{approximate && " In Google Maps, right-click or hold the dock to see them."}
 			</Text>
 			<Row wrap align="flex-start">
 				<CoordinateField name="lat" label="Latitude" />

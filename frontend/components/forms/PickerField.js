@@ -9,20 +9,29 @@ import { PickerSheet } from "./PickerSheet";
 
 /**
  * Picks a record. The form holds its id at `name` ("driverId") and the record beside it ("driver").
- * `extra(pick)` adds to the sheet, such as a button that picks null or a new record.
+ * An `optional` field can be reset to null.
  */
-export function PickerField({ name, label, hint, grow, placeholder = "Choose", extra, onPicked, ...sheet }) {
+export function PickerField({
+	name,
+	label,
+	hint,
+	grow,
+	placeholder = "Choose",
+	optional,
+	onPicked,
+	...sheet
+}) {
 	const {
-		field: { onChange: setId },
+		field: { ref, onChange: setId },
 		fieldState: { error },
 	} = useController({ name });
 	const {
 		field: { value: record, onChange: setRecord },
 	} = useController({ name: name.replace(/Id$/, "") });
 	const [open, setOpen] = useState(false);
-	const shown = record?.name ?? placeholder;
+	const valueText = record?.name ?? placeholder;
 
-	function pick(item) {
+	function pickRecord(item) {
 		setId(item?.id ?? null);
 		setRecord(item);
 		setOpen(false);
@@ -32,19 +41,24 @@ export function PickerField({ name, label, hint, grow, placeholder = "Choose", e
 	return (
 		<Field label={label} hint={hint} error={error} grow={grow}>
 			<Tappable
-				aria-label={`${label}: ${shown}`}
+				ref={ref}
+				aria-label={`${label}: ${valueText}`}
 				style={useInputFrame({ invalid: error })}
 				onPress={() => setOpen(true)}
 			>
 				<Text tone={record ? "text" : "muted"} grow numberOfLines={2}>
-					{shown}
+					{valueText}
 				</Text>
 				<Icon name="chevron-down" tone="muted" size={18} />
 			</Tappable>
 			{open && (
-				<PickerSheet title={label} onPick={pick} onClose={() => setOpen(false)} {...sheet}>
-					{extra?.(pick)}
-				</PickerSheet>
+				<PickerSheet
+					title={label}
+					noneLabel={optional && record && placeholder}
+					onPick={pickRecord}
+					onClose={() => setOpen(false)}
+					{...sheet}
+				/>
 			)}
 		</Field>
 	);

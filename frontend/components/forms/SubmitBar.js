@@ -1,17 +1,17 @@
-import { useFormContext } from "react-hook-form";
+import { useFormState } from "react-hook-form";
 import { Banner } from "../Banner";
 import { Button } from "../Button";
 import { useSubmit } from "./Form";
 
-/** A form's main button, under the reason why its last try failed. */
+/** A form's submit button, below the form's error message. */
 export function SubmitBar(button) {
-	const { formState } = useFormContext();
+	const { errors, isSubmitting } = useFormState();
 	const submit = useSubmit();
-	const failure = formState.errors.root?.server?.message;
+	const errorMessage = errors.root?.server?.message ?? "Some details need correcting.";
 	return (
 		<>
-			{failure && <Banner tone="red" message={failure} />}
-			<Button kind="primary" busy={formState.isSubmitting} onPress={submit} {...button} />
+			{Object.keys(errors).length > 0 && <Banner tone="red" message={errorMessage} />}
+			<Button kind="primary" busy={isSubmitting} onPress={submit} {...button} />
 		</>
 	);
 }

@@ -4,28 +4,37 @@ import { StyleSheet, View } from "react-native";
 import { useColors } from "../../context/ThemeContext";
 import { useTileUrl } from "../../hooks/useTileUrl";
 import { PALETTES } from "../../theme/colors";
+import { Text } from "../Text";
 import { MapCanvas } from "./MapCanvas";
 import { MapCredits } from "./MapCredits";
 
-const sameCircle = (one, other) => ["lat", "lon", "radiusM"].every(field => one[field] === other[field]);
+const isSameCircle = (a, b) => ["lat", "lon", "radiusM"].every(field => a[field] === b[field]);
 
-/** A `fence: {lat, lon, radiusM, approximate}` as a pin in a circle. With `onPlace`, a tap or a drag moves it. */
-export function FenceMap({ fence, height, onPlace }) {
+/**
+ * Draws `fence: {lat, lon, radiusM, approximate}` as a pin in a circle. A tap or a drag calls
+ * `onMovePin({lat, lon})`, but only after tiles have loaded: on a blank map the position would be arbitrary.
+ */
+export function FenceMap({ fence, height, onMovePin }) {
 	const colors = useColors();
 	const tileUrl = useTileUrl();
-	// The view follows a fence that was changed elsewhere, and holds still under a finger that places the pin.
-	const [{ framed, expected }, setView] = useState({ framed: fence, expected: fence });
-	if (!sameCircle(fence, expected)) setView({ framed: fence, expected: fence });
+	const [hasTiles, setHasTiles] = useState(false);
+	const canMovePin = Boolean(onMovePin) && hasTiles;
+	// The viewport follows changes from outside the map, and stays still when the pin is moved on it.
+	const [{ viewportFence, expectedFence }, setView] = useState({
+		viewportFence: fence,
+		expectedFence: fence,
+	});
+	if (!isSameCircle(fence, expectedFence)) setView({ viewportFence: fence, expectedFence: fence });
 
-	function place({ lat, lon }) {
+	function movePin({ lat, lon }) {
 		const point = { lat: roundDegrees(lat), lon: roundDegrees(lon) };
-		setView({ framed, expected: { ...fence, ...point } });
-		onPlace(point);
+		setView({ viewportFence, expectedFence: { ...fence, ...point } });
+		onMovePin(point);
 	}
 
 	// The tiles are light in either theme.
 	const palette = tileUrl ? PALETTES.light : colors;
-	const tone = fence.approximate ? "amber" : "blue";
+	const color = fence.approximate ? palette.amber : palette.blue;
 	return (
 		<View style={{ backgroundColor: colors.well }}>
 			<View
@@ -35,16 +44,26 @@ export function FenceMap({ fence, height, onPlace }) {
 			>
 				<MapCanvas
 					fence={fence}
-					framed={framed}
+					viewportFence={viewportFence}
 					height={height}
 					tileUrl={tileUrl}
-					ink={{ line: palette[tone], fill: palette.tint(tone).backgroundColor }}
-					onPlace={onPlace && place}
+					colors={{ line: color, fill: `${color}14` }}
+					interactive={Boolean(onMovePin)}
+					onTilesLoad={() => setHasTiles(true)}
+					onMovePin={canMovePin ? movePin : undefined}
 				/>
 			</View>
+			{canMovePin && (
+				<Text variant="smallStrong" style={styles.hint}>
+					Tap the dock, or drag the pin to it.
+				</Text>
+			)}
 			{tileUrl && <MapCredits />}
 		</View>
 	);
 }
 
-const styles = StyleSheet.create({ frame: { overflow: "hidden" } });
+const styles = StyleSheet.create({
+	frame: { overflow: "hidden" },
+	hint: { paddingHorizontal: 10, paddingVertical: 6 },
+});

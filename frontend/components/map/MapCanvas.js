@@ -8,7 +8,7 @@ import { PlainMap } from "./PlainMap";
 
 const toCoordinate = ({ lat, lon }) => ({ latitude: lat, longitude: lon });
 
-function regionAround(fence) {
+function getRegion(fence) {
 	const corner = shifted(fence, 2 * reachOf(fence), 2 * reachOf(fence));
 	return {
 		...toCoordinate(fence),
@@ -17,31 +17,31 @@ function regionAround(fence) {
 	};
 }
 
-function SystemMap({ fence, framed, tileUrl, ink, onPlace }) {
+function SystemMap({ fence, viewportFence, tileUrl, colors, interactive, onTilesLoad, onMovePin }) {
 	const map = useRef(null);
-	const movable = Boolean(onPlace);
-	const place = ({ nativeEvent: { coordinate } }) =>
-		onPlace?.({ lat: coordinate.latitude, lon: coordinate.longitude });
+	const movePin = ({ nativeEvent: { coordinate } }) =>
+		onMovePin?.({ lat: coordinate.latitude, lon: coordinate.longitude });
 
-	const firstFramed = useRef(framed);
+	const initialFence = useRef(viewportFence);
 	useEffect(() => {
-		if (framed !== firstFramed.current) map.current.animateToRegion(regionAround(framed));
-	}, [framed]);
+		if (viewportFence !== initialFence.current) map.current.animateToRegion(getRegion(viewportFence));
+	}, [viewportFence]);
 
 	return (
 		<MapView
 			ref={map}
-			style={[StyleSheet.absoluteFill, !movable && styles.picture]}
-			initialRegion={regionAround(framed)}
+			style={[StyleSheet.absoluteFill, !interactive && styles.static]}
+			initialRegion={getRegion(viewportFence)}
 			mapType={tileUrl && Platform.OS === "android" ? "none" : "standard"}
 			userInterfaceStyle={useTheme().dark ? "dark" : "light"}
-			scrollEnabled={movable}
-			zoomEnabled={movable}
+			scrollEnabled={interactive}
+			zoomEnabled={interactive}
 			rotateEnabled={false}
 			pitchEnabled={false}
 			toolbarEnabled={false}
-			onPress={place}
-			onPoiClick={place}
+			onMapReady={onTilesLoad}
+			onPress={movePin}
+			onPoiClick={movePin}
 		>
 			{tileUrl && <UrlTile urlTemplate={tileUrl} shouldReplaceMapContent zIndex={-1} />}
 			{/* iOS stacks overlays in the order of their mounting, so the circle is mounted again over late tiles. */}
@@ -49,15 +49,15 @@ function SystemMap({ fence, framed, tileUrl, ink, onPlace }) {
 				key={tileUrl}
 				center={toCoordinate(fence)}
 				radius={fence.radiusM}
-				strokeColor={ink.line}
-				fillColor={ink.fill}
+				strokeColor={colors.line}
+				fillColor={colors.fill}
 			/>
 			<Marker
-				key={ink.line}
+				key={colors.line}
 				coordinate={toCoordinate(fence)}
-				pinColor={ink.line}
-				draggable={movable}
-				onDragEnd={place}
+				pinColor={colors.line}
+				draggable={Boolean(onMovePin)}
+				onDragEnd={movePin}
 			/>
 		</MapView>
 	);
@@ -69,4 +69,4 @@ export const canShowTiles = () =>
 
 export const MapCanvas = props => (canShowTiles() ? <SystemMap {...props} /> : <PlainMap {...props} />);
 
-const styles = StyleSheet.create({ picture: { pointerEvents: "none" } });
+const styles = StyleSheet.create({ static: { pointerEvents: "none" } });

@@ -7,25 +7,36 @@ import { Pin, PIN_SIZE } from "./Pin";
 
 const GESTURES = ["dragging", "touchZoom", "boxZoom", "keyboard", "zoomControl"];
 
-const boundsAround = fence => [-reachOf(fence), reachOf(fence)].map(meters => shifted(fence, meters, meters));
+const getBounds = fence => [-reachOf(fence), reachOf(fence)].map(meters => shifted(fence, meters, meters));
 
-function show(layer, map) {
+/** Returns an effect's cleanup function, which removes the layer. */
+function addLayer(layer, map) {
 	layer.addTo(map);
 	return () => void layer.remove();
 }
 
 export const canShowTiles = () => true;
 
-export function MapCanvas({ fence: { lat, lon, radiusM }, framed, tileUrl, ink: { line, fill }, onPlace }) {
+export function MapCanvas({
+	fence: { lat, lon, radiusM },
+	viewportFence,
+	tileUrl,
+	colors: { line, fill },
+	interactive,
+	onTilesLoad,
+	onMovePin,
+}) {
 	const container = useRef(null);
 	const map = useRef(null);
-	const [pinHolder] = useState(() => document.createElement("div"));
-	const movable = Boolean(onPlace);
-	const place = useEffectEvent(point => onPlace?.({ lat: point.lat, lon: point.wrap().lng }));
+	const [pinElement] = useState(() => document.createElement("div"));
+	const hasGestures = interactive && Boolean(tileUrl);
+	const draggable = Boolean(onMovePin);
+	const handleTileLoad = useEffectEvent(onTilesLoad);
+	const movePin = useEffectEvent(point => onMovePin?.({ lat: point.lat, lon: point.wrap().lng }));
 
 	useEffect(() => {
 		map.current = leafletMap(container.current, {
-			...Object.fromEntries(GESTURES.map(gesture => [gesture, movable])),
+			...Object.fromEntries(GESTURES.map(gesture => [gesture, hasGestures])),
 			attributionControl: false,
 			// The wheel scrolls the form that the map is in.
 			scrollWheelZoom: false,
@@ -34,45 +45,50 @@ export function MapCanvas({ fence: { lat, lon, radiusM }, framed, tileUrl, ink: 
 			zoomAnimation: false,
 			zoomSnap: 0.25,
 			maxZoom: 20,
-		}).on("click", event => place(event.latlng));
+		}).on("click", event => movePin(event.latlng));
 		return () => void map.current.remove();
-	}, [movable]);
+	}, [hasGestures]);
 
 	useEffect(() => {
 		// It reports at once, and again when a screen that was hidden gets its size.
-		const sizes = new ResizeObserver(([{ contentRect }]) => {
-			if (contentRect.width) map.current.invalidateSize().fitBounds(boundsAround(framed), { animate: false });
+		const observer = new ResizeObserver(([{ contentRect }]) => {
+			if (contentRect.width)
+				map.current.invalidateSize().fitBounds(getBounds(viewportFence), { animate: false });
 		});
-		map.current.setView(framed, map.current.getZoom() ?? 15, { animate: false });
-		sizes.observe(container.current);
-		return () => sizes.disconnect();
-	}, [framed, movable]);
-
-	useEffect(() => tileUrl && show(tileLayer(tileUrl, { maxZoom: 20 }), map.current), [tileUrl, movable]);
+		map.current.setView(viewportFence, map.current.getZoom() ?? 15, { animate: false });
+		observer.observe(container.current);
+		return () => observer.disconnect();
+	}, [viewportFence, hasGestures]);
 
 	useEffect(() => {
-		const look = { color: line, weight: 1.5, fillColor: fill, fillOpacity: 1 };
-		return show(circle([lat, lon], { ...look, radius: radiusM, interactive: false }), map.current);
-	}, [lat, lon, radiusM, line, fill, movable]);
+		if (!tileUrl) return;
+		const tiles = tileLayer(tileUrl, { maxZoom: 20 }).once("tileload", () => handleTileLoad());
+		return addLayer(tiles, map.current);
+	}, [tileUrl, hasGestures]);
+
+	useEffect(() => {
+		const pathStyle = { color: line, weight: 1.5, fillColor: fill, fillOpacity: 1 };
+		return addLayer(circle([lat, lon], { ...pathStyle, radius: radiusM, interactive: false }), map.current);
+	}, [lat, lon, radiusM, line, fill, hasGestures]);
 
 	useEffect(() => {
 		const icon = divIcon({
-			html: pinHolder,
+			html: pinElement,
 			className: "",
 			iconSize: PIN_SIZE,
 			iconAnchor: [PIN_SIZE / 2, PIN_SIZE],
 		});
-		const pin = marker([lat, lon], { icon, keyboard: false, interactive: movable, draggable: movable });
-		return show(
-			pin.on("dragend", () => place(pin.getLatLng())),
+		const pin = marker([lat, lon], { icon, keyboard: false, interactive: draggable, draggable });
+		return addLayer(
+			pin.on("dragend", () => movePin(pin.getLatLng())),
 			map.current,
 		);
-	}, [lat, lon, pinHolder, movable]);
+	}, [lat, lon, pinElement, draggable, hasGestures]);
 
 	return (
 		<>
 			<div ref={container} style={styles.map} />
-			{createPortal(<Pin color={line} />, pinHolder)}
+			{createPortal(<Pin color={line} />, pinElement)}
 		</>
 	);
 }

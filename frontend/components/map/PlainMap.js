@@ -1,38 +1,28 @@
-import { useState } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
-import { reachOf, shifted } from "./mapGeometry";
+import { StyleSheet, View } from "react-native";
+import { reachOf } from "./mapGeometry";
 import { Pin, PIN_SIZE } from "./Pin";
 
-/** The pin and its circle as plain views, with north up. A tap moves the pin, which then returns to the middle. */
-export function PlainMap({ fence, height, ink, onPlace }) {
-	const [width, setWidth] = useState(0);
-	const metersPerPoint = (2 * reachOf(fence)) / height;
-	const across = (2 * fence.radiusM) / metersPerPoint;
-	const circle = { width: across, height: across, borderColor: ink.line, backgroundColor: ink.fill };
-
-	const place = ({ nativeEvent: { locationX, locationY } }) =>
-		onPlace(
-			shifted(fence, (height / 2 - locationY) * metersPerPoint, (locationX - width / 2) * metersPerPoint),
-		);
-
+/** The pin and its circle as plain views, for Android builds with no Google Maps key. */
+export function PlainMap({ fence, height, colors }) {
+	const diameter = (height * fence.radiusM) / reachOf(fence);
+	const circle = {
+		width: diameter,
+		height: diameter,
+		borderColor: colors.line,
+		backgroundColor: colors.fill,
+	};
 	return (
-		<Pressable
-			accessible={false}
-			disabled={!onPlace}
-			onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-			onPress={place}
-			style={styles.ground}
-		>
+		<View style={styles.map}>
 			<View style={[styles.circle, circle]} />
 			<View style={styles.pin}>
-				<Pin color={ink.line} />
+				<Pin color={colors.line} />
 			</View>
-		</Pressable>
+		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	ground: { flex: 1, alignItems: "center", justifyContent: "center", pointerEvents: "box-only" },
+	map: { flex: 1, alignItems: "center", justifyContent: "center" },
 	circle: { borderRadius: "50%", borderWidth: 1 },
 	pin: { position: "absolute", paddingBottom: PIN_SIZE },
 });

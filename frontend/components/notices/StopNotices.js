@@ -2,6 +2,7 @@ import { dotted } from "@docktally/rules/format";
 import { formatLocal } from "@docktally/rules/localTime";
 import { NOTICE_LABELS, noticesAt } from "@docktally/rules/notices";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { useUser } from "../../stores/sessionStore";
 import { Button } from "../Button";
 import { Icon } from "../Icon";
@@ -13,12 +14,12 @@ import { RetryNoticeButton } from "./RetryNoticeButton";
 const Line = ({ icon = "mail-outline", tone = "muted", title, detail, children }) => (
 	<Row>
 		<Icon name={icon} tone={tone} />
-		<Stack grow gap={0}>
+		<Row grow wrap gap={0} style={styles.texts}>
 			{title && <Text variant="smallStrong">{title}</Text>}
 			<Text variant="small" tone="muted">
 				{detail}
 			</Text>
-		</Stack>
+		</Row>
 		{children}
 	</Row>
 );
@@ -46,9 +47,9 @@ function Notice({ stop, notice: { id, kind, status, recipient, note, sentAt } })
 	);
 }
 
-function arrangement({ customer }) {
-	if (!customer) return "No customer is set, so no notices go out.";
-	return `Notices are ${customer.noticesOn ? "on" : "off"} for ${customer.name}.`;
+function describeNoticeSetting({ customer }) {
+	if (!customer) return "No customer is set, so no notices go out";
+	return `Notices are ${customer.noticesOn ? "on" : "off"} for ${customer.name}`;
 }
 
 function NoticeLog({ load, stop }) {
@@ -59,7 +60,7 @@ function NoticeLog({ load, stop }) {
 			{noticesAt(load, stop).map(notice => (
 				<Notice key={notice.id} stop={stop} notice={notice} />
 			))}
-			<Line icon="notifications-outline" detail={arrangement(load)}>
+			<Line icon="notifications-outline" detail={describeNoticeSetting(load)}>
 				<Button label="Note a call" onPress={() => setCalling(true)} />
 			</Line>
 			{calling && <CallSheet load={load} stop={stop} onClose={() => setCalling(false)} />}
@@ -83,3 +84,5 @@ export function StopNotices({ load, stop }) {
 	const Notices = useUser()?.role === "dispatcher" ? NoticeLog : BrokerTold;
 	return stop.arrivedAt ? <Notices load={load} stop={stop} /> : null;
 }
+
+const styles = StyleSheet.create({ texts: { columnGap: 10 } });

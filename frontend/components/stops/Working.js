@@ -5,7 +5,7 @@ import { Stack } from "../Layout";
 
 /** How a stop's amount was reached: the `steps` of its price. */
 export const Working = ({ steps }) => (
-	<Stack gap={12} style={{ paddingTop: 4 }}>
+	<Stack gap={13} style={{ paddingTop: 4 }}>
 		{steps.map((step, index) => (
 			<FactRow key={index} {...step} />
 		))}

@@ -20,7 +20,12 @@ export function SignInScreen({ navigation, subtitle = "Welcome back." }) {
 			footer={<Button label="Create an account" onPress={() => navigation.navigate("SignUp")} />}
 		>
 			<OwnEmailField />
-			<CurrentPasswordField name="password" label="Password" />
+			<CurrentPasswordField
+				name="password"
+				label="Password"
+				enterKeyHint="go"
+				onSubmitEditing={form.submit}
+			/>
 			<SubmitBar label="Sign in" />
 			<Button
 				kind="link"

@@ -18,7 +18,7 @@ import { renderTruckCard, TRUCK_COLUMNS } from "./TruckCells";
 import { useBoard } from "./useBoard";
 
 // With more trucks than this, "Needs you" would be out of sight below them, so it gets a view of its own.
-const ROOM_FOR = { desk: 5, phone: 0 };
+const MAX_TRUCKS_IN_SINGLE_VIEW = { desktop: 5, phone: 0 };
 
 const NO_TRUCKS = {
 	icon: "pulse-outline",
@@ -50,31 +50,32 @@ export function BoardScreen({ navigation }) {
 	const wide = useIsWide();
 	const board = useBoard();
 	const [view, setView] = useState("trucks");
-	const [typed, setTyped] = useState();
+	const [searchText, setSearchText] = useState();
 	// Kept here, because the row that opened it goes when the truck leaves.
 	const [call, setCall] = useState();
-	const { trucks, money } = board.data ?? {};
+	const { trucks, money, needs } = board.data ?? {};
 	const groups = trucks ? listNeeds(board.data, setCall) : [];
-	const crowded = trucks?.length > ROOM_FOR[wide ? "desk" : "phone"];
-	const showsNeeds = crowded && view === "needs";
-	const searchable = crowded && wide && !showsNeeds;
-	const q = searchable && typed;
+	const hasViews = trucks?.length > MAX_TRUCKS_IN_SINGLE_VIEW[wide ? "desktop" : "phone"];
+	const showsNeeds = hasViews && view === "needs";
+	const searchable = hasViews && wide && !showsNeeds;
+	const q = searchable && searchText;
 	const views = {
 		trucks: `On site (${trucks?.length})`,
-		needs: `Needs you (${groups.flatMap(group => group.items).length})`,
+		needs: `Needs you (${groups.flatMap(group => group.items).length + needs?.unlistedCount})`,
 	};
+	const needsList = needs && <NeedsYou groups={groups} unlistedCount={needs.unlistedCount} />;
 
 	return (
 		<>
 			<Screen fixed={!showsNeeds} title="Board" actions={wide && <LoadButtons />} onRefresh={board.refetch}>
-				{crowded && (
+				{hasViews && (
 					<Row spread>
 						<Chips label="Show" options={optionsOf(views)} value={view} onChange={setView} />
-						{searchable && <SearchBox label="Find a truck" onSearch={setTyped} style={styles.search} />}
+						{searchable && <SearchBox label="Find a truck" onSearch={setSearchText} style={styles.search} />}
 					</Row>
 				)}
 				{showsNeeds ? (
-					<Loaded query={board}>{() => <NeedsYou groups={groups} />}</Loaded>
+					<Loaded query={board}>{() => needsList}</Loaded>
 				) : (
 					<RecordList
 						query={{ ...board, data: q ? matching(trucks, q) : trucks }}
@@ -83,7 +84,7 @@ export function BoardScreen({ navigation }) {
 						onOpen={({ id }) => navigation.navigate("Load", { loadId: id })}
 						empty={q ? NO_MATCH : NO_TRUCKS}
 						header={trucks && <MoneyTiles trucks={trucks} money={money} />}
-						footer={trucks && !crowded && <NeedsYou groups={groups} />}
+						footer={!hasViews && needsList}
 					/>
 				)}
 			</Screen>

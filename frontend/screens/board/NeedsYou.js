@@ -5,7 +5,7 @@ import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { ItemRow } from "../../components/ItemRow";
 import { Divider, Row, Stack } from "../../components/Layout";
-import { SectionLabel } from "../../components/Text";
+import { SectionLabel, Text } from "../../components/Text";
 
 const FIRST_SHOWN = 3;
 const MORE_SHOWN = 20;
@@ -42,7 +42,7 @@ function NeedGroup({ noun, items, first }) {
 	);
 }
 
-export const NeedsYou = ({ groups }) => (
+export const NeedsYou = ({ groups, unlistedCount }) => (
 	<Stack role="region" aria-label="Needs you">
 		<SectionLabel>Needs you</SectionLabel>
 		<Card>
@@ -58,6 +58,11 @@ export const NeedsYou = ({ groups }) => (
 				/>
 			)}
 		</Card>
+		{unlistedCount > 0 && (
+			<Text variant="small" tone="muted" align="center">
+				{formatCount(unlistedCount, "less urgent item")} will show as you clear these.
+			</Text>
+		)}
 	</Stack>
 );
 

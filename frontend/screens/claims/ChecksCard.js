@@ -6,32 +6,13 @@ import { stopsMissingPaperwork } from "@docktally/rules/paperworkRequest";
 import { useNavigation } from "@react-navigation/native";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
-import { Icon } from "../../components/Icon";
-import { Row, Stack } from "../../components/Layout";
 import { Text } from "../../components/Text";
 import { useAction } from "../../hooks/useAction";
 import { useNow } from "../../hooks/useNow";
+import { CheckList, checkPayee } from "./CheckList";
 import { useClaimPost } from "./useClaimPost";
 
-const Check = ({ ok, label, place }) => (
-	<Row align="flex-start">
-		<Stack role="img" aria-label={ok ? "Good" : "Warning"} accessible>
-			<Icon name={ok ? "checkmark-circle" : "warning"} tone={ok ? "green" : "amber"} size={21} />
-		</Stack>
-		<Stack grow gap={0}>
-			<Text>{label}</Text>
-			{place && (
-				<Text variant="small" tone="muted">
-					{place}
-				</Text>
-			)}
-		</Stack>
-	</Row>
-);
-
-const listed = checks => checks.map((check, index) => <Check key={index} {...check} />);
-
-const BrokerChecks = ({ claim }) => listed(brokerChecks(claim, useNow()));
+const BrokerChecks = ({ claim }) => <CheckList checks={brokerChecks(claim, useNow())} />;
 
 function AskDriver({ claim }) {
 	const { driver, paperworkAskedAt } = claim.load;
@@ -54,21 +35,22 @@ function AskDriver({ claim }) {
 export function ChecksCard({ claim }) {
 	const navigation = useNavigation();
 	const warnings = overbillingWarnings(claim);
-	const { payTo, address } = claim.company;
+	const payeeCheck = checkPayee(claim.company);
 	return (
 		<>
 			<Card title="What the broker will check" role="group" aria-label="Checks">
 				<BrokerChecks claim={claim} />
 				{isDraft(claim) && <AskDriver claim={claim} />}
-				<Check
-					ok={payTo || address}
-					label={payTo || address ? "Says where to pay" : "Doesn't say where to pay"}
-				/>
-				{isDraft(claim) && !payTo && !address && (
+				<CheckList checks={[payeeCheck]} />
+				{isDraft(claim) && !payeeCheck.ok && (
 					<Button label="Add where to pay" onPress={() => navigation.navigate("Company")} />
 				)}
 			</Card>
-			{warnings.length > 0 && <Card title="May look overbilled">{listed(warnings)}</Card>}
+			{warnings.length > 0 && (
+				<Card title="May look overbilled">
+					<CheckList checks={warnings} />
+				</Card>
+			)}
 		</>
 	);
 }

@@ -24,17 +24,18 @@ import { TermsCard } from "./TermsCard";
 function ClaimDetail({ claim, onRefresh }) {
 	const wide = useIsWide();
 	const load = claimedLoad(claim);
-	// Held here, so that a form outlives the rearranging of the cards when the width or the status changes.
-	const [{ Sheet, props }, setOpened] = useState({});
-	const acting = { claim, onOpen: (Sheet, props) => setOpened({ Sheet, props }) };
-	const actions = <MainActions {...acting} grow={!wide} />;
-	// A draft is there to be checked, and a sent claim to be chased.
-	const [First, Later] = isDraft(claim) ? [ChecksCard, MovesCard] : [MovesCard, ChecksCard];
+	// Owned here, because the cards remount when the width or the status changes, which would close a form.
+	const [sheet, setSheet] = useState(null);
+	const openSheet = (Component, props) => setSheet({ Component, props });
+	const actions = <MainActions claim={claim} grow={!wide} onOpen={openSheet} />;
+	const checksCard = <ChecksCard claim={claim} />;
+	const movesCard = <MovesCard claim={claim} onOpen={openSheet} />;
+	const [primaryCard, secondaryCard] = isDraft(claim) ? [checksCard, movesCard] : [movesCard, checksCard];
 	const aside = (
 		<>
 			<AmountCard claim={claim} />
-			<First {...acting} />
-			{wide && <Later {...acting} />}
+			{primaryCard}
+			{wide && secondaryCard}
 		</>
 	);
 	return (
@@ -47,19 +48,20 @@ function ClaimDetail({ claim, onRefresh }) {
 			footer={!wide && <Row gap={8}>{actions}</Row>}
 			onRefresh={onRefresh}
 		>
-			{claim.mailFailed && <FailedMail {...acting} />}
+			{claim.mailFailed && <FailedMail claim={claim} onOpen={openSheet} />}
 			<Columns aside={aside}>
 				{!isDraft(claim) && <LedgerCard claim={claim} />}
 				{load.stops.map(stop => (
 					<ClaimStop key={stop.id} claim={claim} load={load} stop={stop} />
 				))}
-				<Paperwork load={load} frozen={!isDraft(claim)} />
+				{/* A void claim's photos can be withdrawn, so only its PDF is sure to have them. */}
+				{claim.status !== "void" && <Paperwork load={load} frozen={!isDraft(claim)} />}
 				<TermsCard claim={claim} policy={load.policy} />
 				<BillingCard claim={claim} />
-				{!wide && <Later {...acting} />}
+				{!wide && secondaryCard}
 				{isDraft(claim) && <LedgerCard claim={claim} />}
 			</Columns>
-			{Sheet && <Sheet claim={claim} {...props} onClose={() => setOpened({})} />}
+			{sheet && <sheet.Component claim={claim} {...sheet.props} onClose={() => setSheet(null)} />}
 		</Screen>
 	);
 }

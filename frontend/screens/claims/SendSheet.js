@@ -1,23 +1,27 @@
 import { brokerChecks } from "@docktally/rules/claimChecks";
 import { balanceCents, isDraft } from "@docktally/rules/claimLedger";
-import { formatCount, formatMoney } from "@docktally/rules/format";
+import { formatMoney } from "@docktally/rules/format";
 import { overbillingWarnings } from "@docktally/rules/overbilling";
 import { Banner } from "../../components/Banner";
 import { EmailField, TextField } from "../../components/forms/TextField";
+import { Stack } from "../../components/Layout";
 import { Text } from "../../components/Text";
 import { useApi } from "../../hooks/useApi";
 import { useNow } from "../../hooks/useNow";
+import { CheckList, checkPayee } from "./CheckList";
 import { ClaimSheet } from "./ClaimSheet";
 
 const NO_MAIL = 'This server can\'t send e-mail. Choose "Download and mark sent", and send the PDF yourself.';
 
-function GapWarning({ claim }) {
-	const gaps = [...brokerChecks(claim, useNow()).filter(check => !check.ok), ...overbillingWarnings(claim)];
-	if (!gaps.length) return null;
+function FailedChecks({ claim }) {
+	const checks = [...brokerChecks(claim, useNow()), checkPayee(claim.company), ...overbillingWarnings(claim)];
+	const failedChecks = checks.filter(check => !check.ok);
+	if (!failedChecks.length) return null;
 	return (
-		<Banner
-			message={`The broker may question ${formatCount(gaps.length, "point")}. You can still send it.`}
-		/>
+		<Stack gap={8} role="group" aria-label="Warnings">
+			<Text tone="muted">You can send it now, but the broker may question this:</Text>
+			<CheckList checks={failedChecks} />
+		</Stack>
 	);
 }
 
@@ -38,7 +42,7 @@ export function SendSheet({ claim, action = "send", onClose }) {
 			{config.data?.mail === false ? (
 				<Banner message={NO_MAIL} />
 			) : (
-				isDraft(claim) && <GapWarning claim={claim} />
+				isDraft(claim) && <FailedChecks claim={claim} />
 			)}
 			<EmailField
 				name="to"

@@ -1,12 +1,10 @@
 import { dotted, formatMinutes, formatMoney } from "@docktally/rules/format";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button";
-import { Chips } from "../../components/Chips";
 import { claimWindowLabel } from "../../components/customers/claimWindowLabel";
-import { SearchBox } from "../../components/forms/SearchBox";
 import { ItemRow } from "../../components/ItemRow";
 import { Row } from "../../components/Layout";
+import { FilterBar } from "../../components/lists/FilterBar";
 import { RecordList } from "../../components/lists/RecordList";
 import { TwoLines } from "../../components/lists/Table";
 import { Pill } from "../../components/Pill";
@@ -80,15 +78,13 @@ export function CustomerListScreen({ navigation, route: { params } }) {
 			title="Customers"
 			actions={<Button kind="primary" label="New customer" {...add} />}
 		>
-			<Row wrap gap={8}>
-				<SearchBox label="Search customers" onSearch={setQ} style={styles.search} />
-				<Chips
-					label="Show"
-					options={VIEWS}
-					value={show}
-					onChange={value => navigation.setParams({ show: value })}
-				/>
-			</Row>
+			<FilterBar
+				search={{ label: "Search customers", onSearch: setQ }}
+				label="Show"
+				options={VIEWS}
+				value={show}
+				onChange={value => navigation.setParams({ show: value })}
+			/>
 			<RecordList
 				query={usePages("/customers", { q, show })}
 				columns={COLUMNS}
@@ -99,5 +95,3 @@ export function CustomerListScreen({ navigation, route: { params } }) {
 		</Screen>
 	);
 }
-
-const styles = StyleSheet.create({ search: { flexGrow: 1, flexBasis: 260 } });

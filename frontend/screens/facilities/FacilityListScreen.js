@@ -5,6 +5,7 @@ import { useState } from "react";
 import { Banner } from "../../components/Banner";
 import { Button } from "../../components/Button";
 import { SearchBox } from "../../components/forms/SearchBox";
+import { HeaderButton } from "../../components/HeaderButton";
 import { ItemRow } from "../../components/ItemRow";
 import { RecordList } from "../../components/lists/RecordList";
 import { TwoLines } from "../../components/lists/Table";
@@ -48,10 +49,9 @@ export function FacilityListScreen({ navigation }) {
 
 	const actions = (
 		<>
-			<Button
+			<HeaderButton
 				icon="cloud-upload-outline"
-				label={wide && "Import"}
-				aria-label="Import"
+				label="Import"
 				onPress={() => navigation.navigate("ImportFacilities")}
 			/>
 			<Button

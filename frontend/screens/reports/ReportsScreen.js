@@ -21,15 +21,17 @@ const CHARTED_ROWS = 6;
 
 const Totals = ({ totals: { cents, visits, detained, dwellMinutes, minutes } }) => (
 	<StatTiles>
-		<StatTile icon="cash-outline" tone="green" value={formatMoney(cents)} caption="Detention" />
-		<StatTile icon="time-outline" tone="amber" value={formatMinutes(minutes)} caption="Billable time" />
+		<StatTile dense icon="cash-outline" tone="green" value={formatMoney(cents)} caption="Detention" />
+		<StatTile dense icon="time-outline" tone="amber" value={formatMinutes(minutes)} caption="Billable time" />
 		<StatTile
+			dense
 			icon="alert-circle-outline"
 			tone="red"
 			value={`${Math.round((100 * detained) / visits)}%`}
 			caption={`Of ${formatCount(visits, "stop")} ran over`}
 		/>
 		<StatTile
+			dense
 			icon="hourglass-outline"
 			tone="blue"
 			value={formatMinutes(dwellMinutes)}

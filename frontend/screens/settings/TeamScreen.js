@@ -1,9 +1,9 @@
 import { ROLE_LABELS } from "@docktally/rules/labels";
 import { useState } from "react";
 import { Button } from "../../components/Button";
-import { Chips, optionsOf } from "../../components/Chips";
-import { SearchBox } from "../../components/forms/SearchBox";
+import { optionsOf } from "../../components/Chips";
 import { Row, Stack } from "../../components/Layout";
+import { FilterBar } from "../../components/lists/FilterBar";
 import { RecordList } from "../../components/lists/RecordList";
 import { TwoLines } from "../../components/lists/Table";
 import { Pill } from "../../components/Pill";
@@ -89,8 +89,13 @@ export function TeamScreen({ navigation }) {
 				<Button kind="primary" icon="add" label="Invite" onPress={() => navigation.navigate("Invites")} />
 			}
 		>
-			<SearchBox label="Search the team" onSearch={setQ} />
-			<Chips label="Status" options={STATUSES} value={status} onChange={setStatus} />
+			<FilterBar
+				search={{ label: "Search the team", onSearch: setQ }}
+				label="Status"
+				options={STATUSES}
+				value={status}
+				onChange={setStatus}
+			/>
 			<RecordList
 				query={usePages("/users", { q, status })}
 				columns={COLUMNS}

@@ -1,5 +1,6 @@
 import { billingOf } from "@docktally/rules/loadEdits";
 import { useFormContext } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
 import { Card } from "../../../components/Card";
 import { PickerField } from "../../../components/forms/PickerField";
 import { TextField } from "../../../components/forms/TextField";
@@ -24,7 +25,7 @@ export function LoadFields() {
 	const { setValue } = useFormContext();
 	const toast = useToast();
 
-	function takeTerms(customer) {
+	function applyCustomerTerms(customer) {
 		if (!customer?.policy) return;
 		setValue("policy", { ...NO_MORE_TERMS, ...customer.policy }, { shouldDirty: true, shouldValidate: true });
 		toast(`Terms filled in from ${customer.name}`);
@@ -34,27 +35,30 @@ export function LoadFields() {
 		<>
 			<Card>
 				<Row wrap align="flex-start">
-					<TextField
-						grow
-						name="reference"
-						label="Reference"
-						autoCapitalize="characters"
-						autoCorrect={false}
-					/>
-					<PickerField
-						grow
-						name="driverId"
-						label="Driver"
-						path="/users"
-						params={{ role: "driver" }}
-						describe={driver => ({ title: driver.name, detail: driver.email })}
-						emptyMessage="No drivers yet. Invite one from Settings."
-					/>
+					<View style={styles.field}>
+						<TextField
+							name="reference"
+							label="Reference"
+							placeholder="Your load number"
+							autoCapitalize="characters"
+							autoCorrect={false}
+						/>
+					</View>
+					<View style={styles.field}>
+						<PickerField
+							name="driverId"
+							label="Driver"
+							path="/users"
+							params={{ role: "driver" }}
+							describe={driver => ({ title: driver.name, detail: driver.email })}
+							emptyMessage="No drivers yet. Send one a code from Settings, Invite codes. They show here once they sign up."
+						/>
+					</View>
 				</Row>
 			</Card>
 			<StopFields />
 			<Card title="Who is billed (optional)">
-				<BillingFields onCustomer={takeTerms} />
+				<BillingFields onCustomer={applyCustomerTerms} />
 			</Card>
 			<Card title="Detention terms">
 				<PolicyFields name="policy" />
@@ -62,3 +66,5 @@ export function LoadFields() {
 		</>
 	);
 }
+
+const styles = StyleSheet.create({ field: { flexGrow: 1, flexShrink: 1, flexBasis: 220 } });

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Button } from "../../../components/Button";
+import { HeaderButton } from "../../../components/HeaderButton";
 import { ItemRow } from "../../../components/ItemRow";
 import { Sheet } from "../../../components/Sheet";
 import { Text } from "../../../components/Text";
@@ -19,25 +19,25 @@ const FILES = {
 	},
 };
 
-export function ExportButton({ filter, ...button }) {
+export function ExportButton({ filter }) {
 	const [open, setOpen] = useState(false);
 	const { run, busy } = useAction(name => api.download(`/exports/${name}`, name, { params: filter }), {
 		success: "Exported",
 	});
 
-	function choose(name) {
+	function exportFile(name) {
 		setOpen(false);
 		run(name);
 	}
 
 	return (
 		<>
-			<Button icon="download-outline" busy={busy} onPress={() => setOpen(true)} {...button} />
+			<HeaderButton label="Export" icon="download-outline" busy={busy} onPress={() => setOpen(true)} />
 			{open && (
 				<Sheet title="Export as CSV" onClose={() => setOpen(false)}>
 					<Text tone="muted">The file holds every load that matches your search and status.</Text>
 					{Object.entries(FILES).map(([name, row]) => (
-						<ItemRow key={name} tone="blue" {...row} onPress={() => choose(name)} />
+						<ItemRow key={name} tone="blue" {...row} onPress={() => exportFile(name)} />
 					))}
 				</Sheet>
 			)}

@@ -1,10 +1,15 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { Card } from "../../../components/Card";
 import { ItemRow } from "../../../components/ItemRow";
 import { Pill } from "../../../components/Pill";
 import { useApi } from "../../../hooks/useApi";
 
-const useHasAny = (path, params) => useApi(path, { ...params, limit: 1 }).data?.items.length > 0;
+// A driver signs up on another device, and no socket message announces it.
+const POLL_INTERVAL_MS = 10_000;
+
+const useHasAny = (path, params) =>
+	useApi(path, { ...params, limit: 1 }, { enabled: useIsFocused(), refetchInterval: POLL_INTERVAL_MS }).data
+		?.items.length > 0;
 
 function Step({ done, screen, ...row }) {
 	const navigation = useNavigation();
@@ -30,7 +35,7 @@ export function FirstSteps() {
 			/>
 			<Step
 				done={hasFacility}
-				screen="Facilities"
+				screen="NewFacility"
 				icon="business-outline"
 				title="2. Add a facility"
 				detail="Its pin tells the phone where the dock is."

@@ -1,13 +1,10 @@
 import { STATUS_LABELS } from "@docktally/rules/labels";
 import { LOAD_STATUSES } from "@docktally/rules/limits";
-import { StyleSheet } from "react-native";
 import { Button } from "../../../components/Button";
-import { FilterChips } from "../../../components/FilterChips";
-import { SearchBox } from "../../../components/forms/SearchBox";
-import { Row } from "../../../components/Layout";
+import { HeaderButton } from "../../../components/HeaderButton";
+import { FilterBar } from "../../../components/lists/FilterBar";
 import { RecordList } from "../../../components/lists/RecordList";
 import { Screen } from "../../../components/Screen";
-import { useIsWide } from "../../../hooks/useIsWide";
 import { ExportButton } from "./ExportButton";
 import { FirstSteps } from "./FirstSteps";
 import { LOAD_COLUMNS, renderLoadCard } from "./LoadRows";
@@ -30,37 +27,32 @@ export function LoadListScreen({ navigation, route: { params } }) {
 	const filter = { status: LOAD_STATUSES.find(status => status === params?.status), q: params?.q };
 	const isFiltered = Boolean(filter.status || filter.q);
 	const query = useLiveLoads(filter);
-	const wide = useIsWide();
-	const named = label => (wide ? { label } : { "aria-label": label });
 
 	const actions = (
 		<>
-			<Button
+			<HeaderButton
 				icon="cloud-upload-outline"
-				{...named("Import")}
+				label="Import"
 				onPress={() => navigation.navigate("ImportLoads")}
 			/>
-			<ExportButton filter={filter} {...named("Export")} />
+			<ExportButton filter={filter} />
 			<Button kind="primary" icon="add" label="New load" onPress={() => navigation.navigate("NewLoad")} />
 		</>
 	);
 
 	return (
 		<Screen fixed title="Loads" actions={actions}>
-			<Row wrap>
-				<SearchBox
-					label="Search loads"
-					words={filter.q}
-					style={styles.search}
-					onSearch={q => q !== filter.q && navigation.setParams({ q })}
-				/>
-				<FilterChips
-					label="Status"
-					options={STATUSES}
-					value={filter.status}
-					onChange={status => navigation.setParams({ status })}
-				/>
-			</Row>
+			<FilterBar
+				search={{
+					label: "Search loads",
+					words: filter.q,
+					onSearch: q => q !== filter.q && navigation.setParams({ q }),
+				}}
+				label="Status"
+				options={STATUSES}
+				value={filter.status}
+				onChange={status => navigation.setParams({ status })}
+			/>
 			<RecordList
 				query={query}
 				columns={LOAD_COLUMNS}
@@ -72,5 +64,3 @@ export function LoadListScreen({ navigation, route: { params } }) {
 		</Screen>
 	);
 }
-
-const styles = StyleSheet.create({ search: { flexGrow: 1, flexBasis: 240 } });

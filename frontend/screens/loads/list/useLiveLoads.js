@@ -4,53 +4,56 @@ import { usePages } from "../../../hooks/useApi";
 import { useLoadChanges } from "../../../hooks/useLoadChanges";
 import { api } from "../../../services/api";
 
-// More ids than this make an address that a proxy may refuse.
-const MOST_CHANGES = 100;
+// A longer list of ids makes a URL that a proxy may reject.
+const MAX_IDS_PER_REQUEST = 100;
 
-// One change at a time, so that a slow answer never overwrites a later one.
-const inTurn = pLimit(1);
+// Serial, so that a slow response never overwrites a later one.
+const runSerially = pLimit(1);
 
-/** The pages with `matching` in place of the `changedIds`. A load older than them all waits for its page. */
-function withChanges(pages, changedIds, matching) {
-	const shown = pages.flatMap(page => page.items);
-	const fresh = new Map(matching.map(load => [load.id, load]));
-	const last = pages.at(-1);
-	const oldest = last.nextCursor ? (last.oldest ?? last.items.at(-1).createdAt) : "";
-	const kept = shown.flatMap(load => (changedIds.includes(load.id) ? (fresh.get(load.id) ?? []) : load));
-	const added = matching.filter(load => !kept.includes(load) && load.createdAt > oldest);
-	const items = [...added, ...kept].sort(
-		(one, other) => Date.parse(other.createdAt) - Date.parse(one.createdAt),
-	);
+/** Replaces the rows of `changedIds` with `matchingLoads`. A load older than the last loaded row is skipped. */
+function mergeChanges(pages, changedIds, matchingLoads) {
+	const loadsById = new Map(matchingLoads.map(load => [load.id, load]));
+	const lastPage = pages.at(-1);
+	const oldest = lastPage.nextCursor ? (lastPage.oldest ?? lastPage.items.at(-1).createdAt) : "";
+	const kept = pages
+		.flatMap(page => page.items)
+		.flatMap(load => (changedIds.includes(load.id) ? (loadsById.get(load.id) ?? []) : load));
+	const added = matchingLoads.filter(load => !kept.includes(load) && load.createdAt > oldest);
+	const items = [...added, ...kept].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
 	return pages.map((page, index) => ({ ...page, oldest, items: index ? [] : items }));
 }
 
-/** The loads that match a filter. When some change, only those are fetched again. */
+/** The loads that match `filter`. While the list is on screen, only the loads that change are fetched again. */
 export function useLiveLoads(filter) {
-	const queries = useQueryClient();
+	const queryClient = useQueryClient();
 	const queryKey = ["/loads", filter, "pages"];
-	const query = usePages("/loads", filter, {
-		gcTime: 0,
-		refetchOnWindowFocus: false,
-		structuralSharing: false,
-	});
+	const query = usePages("/loads", filter, { gcTime: 0, staleTime: Infinity, structuralSharing: false });
 
-	function startOver() {
-		queries.setQueryData(
+	function reloadFirstPage() {
+		queryClient.setQueryData(
 			queryKey,
 			data => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
 		);
 		return query.refetch();
 	}
 
-	async function patch(ids) {
+	async function patchRows(ids) {
 		const { items } = await api.get("/loads", { ...filter, ids: ids.join(), limit: ids.length });
-		// A page that is on its way would put back the rows that it set out with.
-		if (queries.isFetching({ queryKey })) await query.refetch({ cancelRefetch: false });
-		queries.setQueryData(queryKey, data => data && { ...data, pages: withChanges(data.pages, ids, items) });
+		// An in-flight page request would restore the rows that were cached when it started.
+		if (queryClient.isFetching({ queryKey })) await query.refetch({ cancelRefetch: false });
+		// setQueryData would clear this flag, and with it the refetch that is due on focus.
+		if (queryClient.getQueryState(queryKey)?.isInvalidated)
+			return queryClient.invalidateQueries({ queryKey });
+		queryClient.setQueryData(
+			queryKey,
+			data => data && { ...data, pages: mergeChanges(data.pages, ids, items) },
+		);
 	}
 
-	useLoadChanges(ids =>
-		inTurn(() => (ids?.length <= MOST_CHANGES ? patch(ids).catch(startOver) : startOver())),
-	);
+	useLoadChanges(ids => {
+		if (!query.isEnabled) queryClient.invalidateQueries({ queryKey });
+		else if (!ids || ids.length > MAX_IDS_PER_REQUEST) runSerially(reloadFirstPage);
+		else runSerially(() => patchRows(ids).catch(reloadFirstPage));
+	});
 	return query;
 }

@@ -7,7 +7,7 @@ import { useAction } from "../../../hooks/useAction";
 import { api } from "../../../services/api";
 import { CopySheet } from "./CopySheet";
 
-export function LoadActions({ load }) {
+export function LoadActions({ load, grow }) {
 	const navigation = useNavigation();
 	const [askingDate, setAskingDate] = useState(false);
 	const copy = date => navigation.navigate("CopyLoad", { loadId: load.id, date });
@@ -25,16 +25,19 @@ export function LoadActions({ load }) {
 
 	return (
 		<>
-			{isOpen(load) && <Button kind="danger" label="Cancel load" busy={cancel.busy} onPress={cancel.run} />}
-			<Button label="Copy" onPress={() => (isDated ? setAskingDate(true) : copy())} />
+			{isOpen(load) && (
+				<Button grow={grow} kind="danger" label="Cancel load" busy={cancel.busy} onPress={cancel.run} />
+			)}
+			<Button grow={grow} label="Copy" onPress={() => (isDated ? setAskingDate(true) : copy())} />
 			{isEditable(load) && (
 				<Button
+					grow={grow}
 					kind="primary"
 					label="Edit"
 					onPress={() => navigation.navigate("EditLoad", { loadId: load.id })}
 				/>
 			)}
-			<ClaimButton load={load} />
+			<ClaimButton grow={grow} load={load} />
 			{askingDate && <CopySheet onDate={copy} onClose={() => setAskingDate(false)} />}
 		</>
 	);

@@ -5,7 +5,7 @@ import { formatLocal } from "@docktally/rules/localTime";
 import { useNavigation } from "@react-navigation/native";
 import { Banner } from "../../../components/Banner";
 import { Paperwork } from "../../../components/documents/Paperwork";
-import { Columns } from "../../../components/Layout";
+import { Columns, Row } from "../../../components/Layout";
 import { LoadedScreen } from "../../../components/LoadedScreen";
 import { DetentionCard } from "../../../components/loads/DetentionCard";
 import { StopNotices } from "../../../components/notices/StopNotices";
@@ -49,7 +49,14 @@ function LoadReview({ load, onRefresh }) {
 			title={load.reference}
 			subtitle={dotted(load.driver.name, load.customer?.name, laneLabel(load))}
 			badge={<StatusPill status={load.status} />}
-			actions={<LoadActions load={load} />}
+			actions={wide && <LoadActions load={load} />}
+			footer={
+				!wide && (
+					<Row wrap gap={8}>
+						<LoadActions grow load={load} />
+					</Row>
+				)
+			}
 			onRefresh={onRefresh}
 		>
 			{load.cancelledAt && <Cancellation load={load} />}
