@@ -30,8 +30,13 @@ for (const zip of zips) entryFor(zip).zipCount++;
 
 // A town's own centre is better than its first ZIP's. Of namesakes in one state, the nearest to that ZIP wins.
 cities
-	.filter(city => city.country === "US")
-	.map(({ name, admin1, lat, lng }) => ({ town: name, state: admin1, lat: Number(lat), lon: Number(lng) }))
+	.filter(city => ["US", "PR"].includes(city.country))
+	.map(({ name, country, admin1, lat, lng }) => ({
+		town: name,
+		state: country === "US" ? admin1 : country,
+		lat: Number(lat),
+		lon: Number(lng),
+	}))
 	.map(city => ({ city, entry: entryFor(city) }))
 	.map(({ city, entry }) => ({ city, entry, gap: Math.hypot(city.lat - entry.lat, city.lon - entry.lon) }))
 	.sort((one, other) => other.gap - one.gap)

@@ -1,4 +1,4 @@
-import { shortWords, splitAddress } from "./addressKey.js";
+import { shortWords, splitAddress, townKey } from "./addressKey.js";
 
 const LONGEST_TOWN_NAME = 6;
 const REMARK = /\([^()]*\)/g;
@@ -23,6 +23,12 @@ function townAtEnd(towns, words, commas, state) {
 	return undefined;
 }
 
+/** Whether the comma-separated `parts` name both a town and a region, and neither is the town of `zip`. */
+function namesOtherArea(parts, zip) {
+	const names = parts.map(words => words.join("").replace(zip.zip, "")).filter(name => /^\D+$/.test(name));
+	return names.length > 1 && !names.includes(townKey(zip.town)) && !/^usa?$/.test(names.at(-1));
+}
+
 /**
  * What an address names, with or without its commas: a known `zip`, the `towns` that it could be in,
  * its `centre` if the ZIP or the state settles that, and the `streetKeys` that its number and street could have.
@@ -34,8 +40,10 @@ export function readAddress({ zips, towns }, written) {
 	const commas = parts.map((_, index) => parts.slice(0, index).flat().length);
 
 	const inState = state && townAtEnd(towns, beforeState, commas, state);
-	// A ZIP in another state than the town is more likely the slip.
-	const zip = inState && zips.get(code)?.state !== state ? undefined : zips.get(code);
+	// A ZIP in another state than the town is likelier a typo. In "Monterrey, NL 64012" it is not a ZIP at all.
+	const listed = zips.get(code);
+	const isContradicted = listed && listed.state !== state && (inState || namesOtherArea(parts, listed));
+	const zip = isContradicted ? undefined : listed;
 	const town = inState ?? townAtEnd(towns, words, commas, zip?.state);
 
 	const streets = [town?.before, zip?.state === state && beforeState, words, ...parts];

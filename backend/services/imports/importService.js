@@ -29,7 +29,10 @@ function selectQueue({ file, dryRun }) {
 async function planImport(scope, request) {
 	const { kind, mapping, answers, withCells } = request;
 	const remembered = await recallChoices(scope);
-	const bytes = await request.file.read();
+	const bytes = await request.file.read().catch(error => {
+		// The spool file is closed if its client disconnects while the request is queued.
+		throw error.code === "EBADF" ? badField("file", "The upload was interrupted.") : error;
+	});
 	const file = await readUpload({ kind, bytes, mapping, layouts: remembered, withCells });
 	const questions = new Questions({ ...remembered, ...answers });
 	return { kind, ...file, questions, ...(await KINDS[kind].plan(scope, file.records, questions, request)) };

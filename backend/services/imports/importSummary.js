@@ -5,7 +5,9 @@ import { isAccepted, needsSaving, outcomeOf, rejectedRows } from "./records.js";
 const PREVIEWED = 50;
 const QUESTIONS_SHOWN = 20;
 
-function getWarning({ input: { stops = [] }, isRebooked }) {
+function getWarning({ input: { stops = [] }, values, isRebooked }) {
+	if (values?.isFinished)
+		return "The file says that this load is finished. Importing it assigns it to its driver.";
 	const timed = stops.filter(stop => stop.appointmentAt);
 	if (isRebooked) return "A load with this reference was cancelled. This row differs, so it is a new load.";
 	if (stops.length === 1) return "This load has only one stop.";

@@ -98,6 +98,22 @@ const LOAD_LAYOUTS = {
 		sched_arrive_late | 3/12/2027 1000 | endDate
 		Arrived | 3/12/2027 0807
 		Detention dollars | 15.00`,
+	"a shipper's export, with long headings for its appointments": `
+		Primary Reference | 1 | reference
+		Pick Location City | Tulsa | pickup.city
+		Pick Location Ctry | US | pickup.country
+		Drop Location City | Dayton | delivery.city
+		Company Name | Northline
+		Leg Pick Plan Start Date | 3/11/2027
+		Load Pick Appt Start Date | 3/12/2027 8:00 | pickup.date
+		Load Pick Appt End Date | 3/12/2027 9:00 | pickup.endDate
+		Drop Appt Confirmed Date | 3/1/2027 16:12
+		Deliver By | 3/13/2027 0600 | delivery.date`,
+	"towns with no comma": `
+		Load | 1 | reference
+		Pickup | Tulsa OK | pickup.city
+		Target Ship (Early) | 3/12/2027 8:00 | pickup.date
+		Drop | Dayton OH | delivery.city`,
 	"rows pasted with no headings": `
 		 | RF-1 | reference
 		 | maria@example.com | driverEmail
@@ -169,3 +185,21 @@ for (const [kind, layouts] of Object.entries({ loads: LOAD_LAYOUTS, facilities: 
 		});
 	}
 }
+
+test("an unused column of times is flagged when its stop has no appointment column", async () => {
+	const text = "Load,Shipper,Pickup slot,Consignee,Created\n1,Elm,3/12/2027 8:00,Oak,3/1/2027 9:00";
+	const { columns } = await readImport({ kind: "loads", bytes: Buffer.from(text) });
+	const flagged = columns.filter(column => column.overlooked);
+	assert.deepEqual(
+		flagged.map(({ heading, overlooked }) => [heading, overlooked]),
+		[["Pickup slot", "appointments"]],
+	);
+});
+
+test("a first row with numbers and no known heading is data", async () => {
+	const { records } = await readImport({ kind: "loads", bytes: Buffer.from("1,Elm,780.0\n2,Oak,380.0") });
+	assert.deepEqual(
+		records.map(record => record.rows),
+		[[1], [2]],
+	);
+});

@@ -75,3 +75,9 @@ test("a file with too many stops gets 413", async () => {
 	assert.equal(status, 413);
 	assert.match(body.message, /over 50,000 stops/);
 });
+
+test("a foreign address is not placed at a US town or ZIP that it resembles", async () => {
+	const { importFacilities } = await newImporter(server.url);
+	const file = "City,State,ZIP,Country\nWindsor,Ontario,,CA\nMonterrey,NL,64012,\nCaguas,PR,00725,US";
+	assert.deepEqual(countsOf(await importFacilities(file)), [1, 0, 0, [2, 3]]);
+});

@@ -80,6 +80,32 @@ test("a workbook's dates, times and numbers read as their text does", async () =
 	);
 });
 
+const ACCENTED_NAMES = ["Peña Produce", "José Foods", "García Farms", "González Bros", "León Mill", "Müller"];
+const encodeFacility = (name, encoding) => iconv.encode(`Name,ZIP\n${name},74116`, encoding);
+
+test("accented names are read from Windows-1252", async () => {
+	for (const name of [...ACCENTED_NAMES, "O’Neil’s – Dock 4", "CAFÉ PEÑA", "São João"]) {
+		const [{ place }] = await read(encodeFacility(name, "windows-1252"), "facilities");
+		assert.equal(place.name, name);
+	}
+});
+
+test("accented names in a Mac or MS-DOS file are refused, not garbled", async () => {
+	for (const encoding of ["macintosh", "cp437", "cp850"]) {
+		for (const name of ACCENTED_NAMES)
+			await assert.rejects(
+				read(encodeFacility(name, encoding), "facilities"),
+				/Row 2, Name: .*CSV UTF-8/,
+				name,
+			);
+	}
+});
+
+test("an unescaped quote inside a quoted cell is kept", async () => {
+	const [{ place }] = await read('Name,Address,ZIP\n"Elm","1 Flying "J" Rd","74116"', "facilities");
+	assert.equal(place.address, '1 Flying "J" Rd, 74116');
+});
+
 test("stops follow their numbers, a merged reference and no repeated row", async () => {
 	const [load] = await read("Load,Driver,Stop #,Facility\nA,Maria,2,Oak\n,,1,Elm\n,,3,Ash\nA,Maria,3,Ash");
 	assert.deepEqual(

@@ -60,10 +60,10 @@ export function ImportPreview({ kind, file, onSaved, onStartOver }) {
 					<ImportCounts result={plan} />
 					{plan.columns
 						.filter(column => column.overlooked)
-						.map(({ heading }) => (
+						.map(({ heading, overlooked }) => (
 							<Banner
 								key={heading}
-								message={`“${heading}” seems to hold addresses, but is not used. Check it under Columns.`}
+								message={`“${heading}” seems to hold ${overlooked}, but is not used. Check it under Columns.`}
 							/>
 						))}
 					<QuestionsCard plan={plan} onAnswer={answers => add("answers", answers)} />

@@ -3,7 +3,8 @@ import { splitField } from "@docktally/rules/importFields";
 import { badField } from "../../../errors.js";
 import { shortened } from "../RowFault.js";
 import { guessFields } from "./guessFields.js";
-import { OTHER_MATTERS } from "./headingWords.js";
+import { EVENT_WORDS, OTHER_MATTERS } from "./headingWords.js";
+import { readHeading } from "./readHeading.js";
 import { commonKind } from "./valueKinds.js";
 
 const SAMPLES = 50;
@@ -16,8 +17,17 @@ function samplesOf(rows, index) {
 	return samples;
 }
 
-const holdsPlaces = (heading, samples) =>
-	!OTHER_MATTERS.test(heading.toLowerCase()) && ["address", "town"].includes(commonKind(samples));
+/** Returns "addresses" or "appointments" if an unused column seems to hold them, and otherwise undefined. */
+function detectOverlooked(importKind, { heading, samples }, fields) {
+	const [{ key, slot }, valueKind] = [readHeading(heading), commonKind(samples)];
+	const isUsed = (...names) =>
+		fields.some(field => names.some(name => (slot ? field === `${slot}.${name}` : field?.endsWith(name))));
+	if (["address", "town"].includes(valueKind) && !OTHER_MATTERS.test(key))
+		return importKind === "facilities" && isUsed("address") ? undefined : "addresses";
+	const hasTimes = ["date", "time"].includes(valueKind) && samples.some(sample => sample.includes(":"));
+	const isNeeded = importKind === "loads" && !isUsed("date", "time");
+	return hasTimes && isNeeded && !EVENT_WORDS.test(key) ? "appointments" : undefined;
+}
 
 function applyMapping(fields, headings, mapping) {
 	for (const [heading, field] of Object.entries(mapping)) {
@@ -52,7 +62,10 @@ export function chooseFields(kind, table, mapping, layouts) {
 			heading,
 			field: fields[index],
 			sample: shortened(samples[0] ?? ""),
-			overlooked: !fields[index] && !remembered && !(heading in mapping) && holdsPlaces(heading, samples),
+			overlooked:
+				fields[index] || remembered || heading in mapping
+					? undefined
+					: detectOverlooked(kind, { heading, samples }, fields),
 		})),
 	};
 }

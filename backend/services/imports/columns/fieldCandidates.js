@@ -1,4 +1,4 @@
-import { OTHER_MATTERS } from "./headingWords.js";
+import { APPOINTMENT_WORDS, END_WORDS, EVENT_WORDS, OTHER_MATTERS, PLAN_WORDS } from "./headingWords.js";
 
 // A heading's own patterns rank from 0. These come after them all.
 const RANK = { bare: 2.5, ending: 10, values: 20 };
@@ -46,7 +46,17 @@ function asDateOrTime({ field, rank }, { key, kind }) {
 	return [{ field: kind !== "time" && key.includes("date") ? date : time, rank }];
 }
 
-function byHeading({ key, bare, placeFields, kind }, next) {
+/** Matches a heading that no pattern covers, such as "Load Pick Appt Start Date" or "Deliver By". */
+function matchLooseAppointment({ key, slot, kind }) {
+	if (!["date", "time"].includes(kind) || EVENT_WORDS.test(key)) return [];
+	const isEnd = END_WORDS.test(key);
+	if (APPOINTMENT_WORDS.test(key))
+		return asDateOrTime({ field: isEnd ? "endDate" : "date", rank: RANK.ending }, { key, kind });
+	// A plan's end is left out, since it might be paired with an appointment's start.
+	return slot && !isEnd && PLAN_WORDS.test(key) ? [{ field: kind, rank: RANK.values }] : [];
+}
+
+function matchHeading({ key, slot, bare, placeFields, kind }, next) {
 	const vague = bare || placeFields.some(({ field, rank }) => field === "name" && rank >= 2);
 	const byKind = vague && { ...FIELD_OF_KIND, ...(bare && WITHOUT_HEADINGS) }[kind];
 	const mayBeTown = bare && /^(orig|dest|from|to)/.test(key) && kind === "text";
@@ -55,6 +65,7 @@ function byHeading({ key, bare, placeFields, kind }, next) {
 			.filter(({ field, rank }) => BELIEVABLE[field]?.(kind, rank) ?? true)
 			.filter(({ field }) => field !== "houseNumber" || (/street/.test(next?.key) && next.kind !== "address"))
 			.flatMap(candidate => asDateOrTime(candidate, { key, kind })),
+		...(placeFields.length ? [] : matchLooseAppointment({ key, slot, kind })),
 		byKind && { field: byKind, rank: RANK.bare },
 		mayBeTown && { field: "city", rank: next?.kind === "state" ? RANK.bare : RANK.ending },
 		vague && isText(kind) && { field: "name", rank: RANK.bare + (mayBeTown || byKind ? 1 : 0) },
@@ -76,7 +87,7 @@ function byValues({ key, kind }, previous, next, unheaded) {
 
 /** The fields of a place or stop that a column could be, as `{field, rank}`. A lower rank is likelier. */
 export function placeCandidates(column, previous, next, unheaded) {
-	const named = byHeading(column, next).filter(Boolean);
+	const named = matchHeading(column, next).filter(Boolean);
 	const seen = !named.length && byValues(column, previous, next, unheaded);
 	return seen ? [{ field: seen, rank: RANK.values }] : named;
 }

@@ -26,7 +26,9 @@ function slotsByNeighbour(columns, placed) {
 	return columns.map(column => {
 		current = column.slot || current;
 		const isRepeated = columns.some(other => other !== column && other.key === column.key);
-		if (column.slot || isRepeated || !isTiming(column)) return current;
+		if (column.slot || isRepeated) return current;
+		// A single "Company name" is likelier the broker than the last stop.
+		if (!isTiming(column)) return likeliest(column) === "name" ? undefined : current;
 		return (column.key.startsWith("due") ? ["delivery"] : ["pickup", "stop1"]).find(slot => placed.has(slot));
 	});
 }

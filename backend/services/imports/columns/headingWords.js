@@ -23,8 +23,8 @@ const compile = spellings =>
 
 export const LOAD_HEADINGS = compile({
 	reference: [
-		`load(${NO}|ref(erence)?${NO}?)?`,
-		`(our)?ref(erence)?${NO}?`,
+		`load(${NO}|ref(erence)?${NO}?)?|vrid`,
+		`(our|primary)?ref(erence)?${NO}?`,
 		`(shipment|trip|route|pro)(${NO}|name|ref(erence)?)?`,
 		`${LOAD}(${NO}|name|ref(erence)?)?`,
 		`(confirmation|conf|ratecon|bol)${NO}?|id`,
@@ -36,7 +36,7 @@ export const LOAD_HEADINGS = compile({
 	customerReference: [`${PAYER}s?((load|order)${NO}?|ref(erence)?${NO}?)`, `${PAYER}?po${NO}?`],
 	contactName: [`${PAYER}(contact|rep|agent)(name)?`],
 	contactEmail: [`${PAYER}(contact|rep|agent)?s?email(address)?`],
-	status: [`${LOAD}(execution)?status`, "status|tripstage"],
+	status: [`(?!tender)${LOAD}(execution)?status`, "status|tripstage", "tenderstatus"],
 	freeHours: [`${FREE}(in)?(hours?|hrs?|h)|(hours|hrs)free`],
 	freeMinutes: [`${FREE}(in)?(minutes|mins?)|(minutes|mins)free`],
 	freeTime: [FREE],
@@ -54,8 +54,8 @@ export const PLACE_HEADINGS = compile({
 	name: [
 		`${SITE}name`,
 		`name|facility|(company|business|restaurant|account|customer|primary)name|dba`,
-		`${SITE}|company|business|title|label|customer|brand`,
-		`${SITE}code`,
+		`${SITE}|company|business|title|label|customer`,
+		`${SITE}code|brand`,
 	],
 	savedName: ["addressname|savedfacility(sname)?"],
 	address: [
@@ -71,7 +71,7 @@ export const PLACE_HEADINGS = compile({
 		"st|prov|region",
 	],
 	zip: [`${SITE}?(address|addr)?(zip|postal|post|zip(or)?postal)(code|cd|5)?`],
-	country: ["(address|addr)?country(code)?"],
+	country: [`${SITE}?(address|addr)?(country|ctry|cntry)(code|name)?`],
 	lat: [`(${SITE}|geo|gps|address)?(latitude|lat)(deg|dd)?`, "(point)?y(coord(inate)?)?"],
 	lon: [`(${SITE}|geo|gps|address)?(longitude|long?|lng)(deg|dd)?`, "(point)?x(coord(inate)?)?"],
 	coordinates: ["(gps|geo)?(coordinates|coords)|lat(itude)?(longitude|long?|lng)|gps|geolocation"],
@@ -98,7 +98,7 @@ export const PLACE_HEADINGS = compile({
 
 export const SIDE_WORDS = {
 	pickup:
-		/\b(pick ?up|pick|p ?u|pkup|origin|orig|shipper|ship ?from|sender|loading|load at|load(?= city| state| zip| address| location)|^from)\b/g,
+		/\b(pick ?up|pick|p ?u|pkup|origin|orig|shipper|ship ?from|(?<=target |planned |scheduled |requested )ship(?! to)|sender|loading|load at|load(?= city| state| zip| address| location)|^from)\b/g,
 	delivery:
 		/\b(delivery|deliver( to)?|del|dlv|dlvy|drop ?off|drop|destination|dest|consignee|cons|receiver|receiving|recipient|ship ?to|unloading|unload( at)?|^to)\b/g,
 };
@@ -106,3 +106,12 @@ export const SIDE_WORDS = {
 /** Columns about someone or something else, whatever their values look like. */
 export const OTHER_MATTERS =
 	/bill|mailing|remit|contact|carrier|dispatcher|manager|owner|customer|broker|truck|vehicle|current|last|actual|depart|creat|updat|note|comment|county|web/;
+
+/** Words anywhere in a heading that make its dates or times a plan, an appointment, or the end of a window. */
+export const PLAN_WORDS = /sched|plan|request|target|promis|ready|due|must|by$/;
+export const APPOINTMENT_WORDS = /appt|appointment|window/;
+export const END_WORDS = /end(?!er|or|ar)|until|late|close/;
+
+/** Dates and times of events, which are never an appointment. */
+export const EVENT_WORDS =
+	/actual|arrived|depart|check|creat|updat|modif|chang|confirm|made|book|invoice|paid/;

@@ -6,6 +6,8 @@ const LONGEST_VALUE = 300;
 const STREET =
 	/^\d+[a-z]? ([nsew] \w|[ns][ew] \w|.*\b(st|ave|rd|blvd|dr|hwy|ln|way|pkwy|ct|pl|cir|rte|pike|loop)\b)/;
 
+const TOWN_AND_STATE = [/^[^\d,]+, ?([a-z. ]+?)( \d{5})?$/i, /^[^\d,]+ (?!DC|CO)([A-Z]{2})( \d{5})?$/];
+
 const STOP_TYPE_WORDS = {
 	pickup: /^(p|p\/?u|pk|pick[ -]?up|pick|(live )?load(ing)?|origin|shipper|collection)\.?$/i,
 	delivery:
@@ -31,7 +33,7 @@ const KINDS = {
 	type: parseStopType,
 	state: stateCode,
 	address: text => STREET.test(shortWords(text).join(" ")) || /\d.*, ?[A-Z]{2}\b(,? \d{4,5}|$)/.test(text),
-	town: text => stateCode(/^[^\d,]+, ?([a-z. ]+?)( \d{5})?$/i.exec(text)?.[1] ?? ""),
+	town: text => TOWN_AND_STATE.some(pattern => stateCode(pattern.exec(text)?.[1] ?? "")),
 	code: text => /^[\w#/-]*\d[\w/-]*$/.test(text),
 };
 
@@ -48,9 +50,9 @@ export function commonKind(values) {
 	);
 }
 
-const NEVER_HEADINGS = ["email", "lat", "lon", "coordinates", "time", "town"];
+const NEVER_HEADINGS = ["email", "lat", "lon", "coordinates", "time"];
 
 /** Whether a cell shows its row to be data rather than headings. */
 export const looksLikeData = text =>
 	NEVER_HEADINGS.includes(kindOf(text)) ||
-	(kindOf(text) === "address" && /^(?!(19|20)\d\d [^,]*$)\d{2,}|,/.test(text));
+	(["address", "town"].includes(kindOf(text)) && /^(?!(19|20)\d\d [^,]*$)\d{2,}|,/.test(text));

@@ -24,7 +24,7 @@ export async function zoneNewFacilities(facilities) {
 /** A new facility as `createFacilities` takes it. One that could not be placed refuses the row that names it. */
 export function facilityInput(facility, cell) {
 	if (facility.lat === undefined) {
-		throw cellFault(cell, "has no known US ZIP, or town and state. Correct it, or add coordinates.");
+		throw cellFault(cell, "has no known US ZIP, or town and state. Add its ZIP or its coordinates.");
 	}
 	return { ...validateRow(facilityBody, facility, cell.row), id: facility.id, timeZone: facility.timeZone };
 }

@@ -8,6 +8,7 @@ import { readLoads } from "./readLoads.js";
 import { isBlankPlace, readPlace } from "./readPlace.js";
 import { readSheets } from "./readSheets.js";
 import { RowReader } from "./RowReader.js";
+import { checkAccents } from "./textEncoding.js";
 
 const APPOINTMENT_FIELDS = ["date", "time", "endDate", "endTime"];
 
@@ -41,8 +42,10 @@ function rowReaders(columns, rows) {
 
 /** All that a file says without the database: its `columns` and a record for each load or facility. */
 export async function readImport({ kind, bytes, mapping = {}, layouts = {}, withCells }) {
-	const table = findTable(await readSheets(Buffer.from(bytes)));
+	const sheets = await readSheets(bytes);
+	const table = findTable(sheets);
 	const { columns, layoutKey } = chooseFields(kind, table, mapping, layouts);
+	if (sheets[0].isLegacyEncoding) checkAccents(columns, table.rows);
 	const missing = missingColumns(kind, columns);
 	const records = missing
 		? table.rows.map(({ number }) => ({ rows: [number], fault: new RowFault(number, missing) }))

@@ -4,6 +4,7 @@ import { parseAmount, parseDuration, parseRate } from "./writtenNumbers.js";
 
 const BILLING_FIELD = /^(customer|contact)/;
 const CALLED_OFF = /^(cancel+ed|cancel|void(ed)?|tonu|rejected|declined|deleted)\b/i;
+const FINISHED = /^(delivered|completed?|invoiced|billed|paid|closed)\b/i;
 
 const START_BASIS_WORDS = {
 	appointmentOrArrival: /^app(ointmen)?t/i,
@@ -83,5 +84,6 @@ export function readLoadFields(rows) {
 			}
 		}
 	}
+	if (rows.every(row => FINISHED.test(row.text("status")))) values.isFinished = true;
 	return { values, cells };
 }

@@ -91,7 +91,7 @@ function readLoad(rows, slots, width) {
 		cells: {
 			...cells,
 			reference,
-			driver: cells.driverEmail ?? cells.driverName ?? rows[0].cell("driverEmail", "driverName"),
+			driver: cells.driverEmail ?? cells.driverName ?? rows[0].cell("driverName", "driverEmail"),
 		},
 		stops: readStops(rows, slots, reference),
 	};

@@ -5,6 +5,11 @@ import { parseAmount, parseCoordinate, parsePoint } from "./writtenNumbers.js";
 
 const UNITED_STATES = /^(u\.?s\.?(a\.?)?|united states( of america)?)?$/i;
 
+const REGION_NAMES = new Intl.DisplayNames("en", { type: "region" });
+
+// At the end of an address, the country code CA or DE would read as a state.
+const getCountryName = text => (/^[a-z]{2}$/i.test(text) ? REGION_NAMES.of(text.toUpperCase()) : text);
+
 /** A spreadsheet takes a ZIP for a number, and drops its leading zeros. */
 function restoreZip(text) {
 	const [, first, plusFour] = /^(\d{3,5})[- ]?(\d{4})$/.exec(text) ?? [];
@@ -31,7 +36,7 @@ function readAddress(row) {
 		.toLowerCase()} `;
 	const missing = part => part && !afterStreet.includes(` ${part.toLowerCase()} `);
 	const area = [missing(region) && state, postal].filter(missing).join(" ");
-	return [street, missing(city) && city, area, !atHome && missing(country) && country]
+	return [street, missing(city) && city, area, !atHome && missing(country) && getCountryName(country)]
 		.filter(Boolean)
 		.join(", ")
 		.replace(/(?<=, [A-Z]{2}), (?=\d{5})/, " ");

@@ -1,9 +1,8 @@
 import { IMPORT_MAX } from "@docktally/rules/importFields";
-import chardet from "chardet";
-import iconv from "iconv-lite";
 import Papa from "papaparse";
 import { badField, tooLarge } from "../../../errors.js";
 import { headingScore, MOST_FILLED_ROWS, ROWS_SEARCHED, tooManyRows } from "./findTable.js";
+import { decodeText } from "./textEncoding.js";
 
 const ZIP_ARCHIVE = "504b0304";
 const OLD_OR_LOCKED_WORKBOOK = "d0cf11e0";
@@ -13,17 +12,6 @@ const LONGEST_CELL = 2000;
 const LAST_SPREADSHEET_ROW = 2 ** 20;
 
 const SAMPLE_BYTES = 32 * 1024;
-// On a few accented letters, chardet can't tell these from the Western code page that Excel uses in the US.
-const LOOK_ALIKES = /^(ISO-8859-[29]|windows-125[0478])$/;
-
-function decode(bytes) {
-	const firstAccent = bytes.findIndex(byte => byte > 127);
-	const sample = bytes.subarray(Math.max(0, firstAccent - SAMPLE_BYTES), firstAccent + SAMPLE_BYTES);
-	const likeliest = chardet
-		.analyse(sample)
-		.find(({ name }) => iconv.encodingExists(name) && !LOOK_ALIKES.test(name));
-	return iconv.decode(bytes, likeliest?.name.replace("ISO-8859-1", "windows-1252") ?? "UTF-8");
-}
 
 /** Text as a person sees it: one line, plain spaces and digits, and nothing invisible. */
 const tidy = cell =>
@@ -61,23 +49,24 @@ function separatorOf(text) {
 	return readings.sort((one, other) => other.score - one.score)[0].separator;
 }
 
-function readDelimited(bytes) {
-	const written = decode(bytes).replace(/\r+\n?/g, ends =>
-		ends.endsWith("\n") ? "\n" : "\n".repeat(ends.length),
-	);
+function readDelimited(decoded) {
+	const written = decoded.replace(/\r+\n?/g, ends => (ends.endsWith("\n") ? "\n" : "\n".repeat(ends.length)));
 	const [hint = "", delimiter] = /^"?sep=(.)"?\n/i.exec(written) ?? [];
 	// Quotes count only straight after the separator.
 	const text = written.slice(hint.length).replace(/([,;|\t]) +"(?!"[^,;|\t\n])/g, '$1"');
 
 	const rows = [];
-	let number = 0;
+	let [number, previousWidth] = [0, 0];
 	Papa.parse(text, {
 		delimiter: delimiter ?? separatorOf(text),
 		newline: "\n",
 		fastMode: false,
 		step({ data, errors }) {
 			number += 1;
-			if (errors.length)
+			// An unescaped quote, as in "Flying "J" Rd", is harmless if it swallowed no separator or line end.
+			const isIntact = data.length === previousWidth && !data.some(cell => cell.includes("\n"));
+			previousWidth = data.length;
+			if (errors.some(({ code }) => code !== "InvalidQuotes" || !isIntact))
 				throw badField("file", `Row ${number} has a stray or unclosed quote, or this is not a CSV file.`);
 			keepFilled(rows, number, data);
 		},
@@ -91,7 +80,10 @@ export async function readSheets(bytes) {
 	if (signature === OLD_OR_LOCKED_WORKBOOK) {
 		throw badField("file", "This is an old .xls workbook, or it has a password. Save it as XLSX or CSV.");
 	}
-	if (signature !== ZIP_ARCHIVE) return [{ rows: readDelimited(bytes) }];
+	if (signature !== ZIP_ARCHIVE) {
+		const { text, isLegacyEncoding } = decodeText(bytes);
+		return [{ rows: readDelimited(text), isLegacyEncoding }];
+	}
 
 	// Loaded on demand, since a worker starts for each file.
 	const { readWorkbook } = await import("./readWorkbook.js");

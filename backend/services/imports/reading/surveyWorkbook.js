@@ -1,58 +1,103 @@
 import { on } from "node:events";
-import { finished } from "node:stream/promises";
-import { promisify } from "node:util";
+import { basename } from "node:path/posix";
+import { Writable } from "node:stream";
+import { pipeline } from "node:stream/promises";
+import { callbackify, promisify } from "node:util";
 import { IMPORT_MAX } from "@docktally/rules/importFields";
+import { Parser } from "saxen";
 import yauzl from "yauzl";
 import { tooLarge } from "../../../errors.js";
 import { MOST_FILLED_ROWS, tooManyRows } from "./findTable.js";
 
 const MAX_UNPACKED_BYTES = 5 * IMPORT_MAX.bytes;
 const MAX_CELLS = 5_000_000;
-const FILLED_CELL = /<(?:\w+:)?c [^<>]{0,80}?\br=["']([A-Z]+)(\d+)["'][^<>/]{0,80}>/g;
+// The only built-in number format that shows both a date and a time.
+const DATE_TIME_FORMAT = ["22", "m/d/yy h:mm"];
 
-const overLimit = () =>
+const createSizeError = () =>
 	tooLarge("This workbook is too large once unpacked. Save the rows that you need as CSV.");
 
-const columnNumber = letters => [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
+/** Converts "B3" to the zero-based `{row: 2, column: 1}`. */
+function parseAddress(address) {
+	const [, letters, digits] = /^([A-Z]+)(\d+)$/.exec(address);
+	const columnNumber = [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
+	return { row: digits - 1, column: columnNumber - 1 };
+}
 
-async function surveyPart(stream) {
-	const errors = new Set();
-	let [width, height, filledRows, tail] = [0, 0, 0, ""];
-	stream.on("data", chunk => {
-		const xml = tail + chunk.toString("latin1");
-		for (const [tag, letters, row] of xml.matchAll(FILLED_CELL)) {
-			if (row > height) filledRows += 1;
-			width = Math.max(width, columnNumber(letters));
-			height = Math.max(height, row);
-			if (tag.includes(' t="e"')) errors.add(`${row} ${columnNumber(letters)}`);
-		}
-		for (const [, row] of xml.matchAll(/row [^<>]{0,200}?\br=["'](\d{8,})/g)) height = Math.max(height, row);
-		tail = xml.slice(-250);
+/** Calls `handlers[name]` with the attributes of each XML element in `stream`, ignoring namespace prefixes. */
+function scanXml(stream, handlers) {
+	const parser = new Parser().on("openTag", (tag, getAttributes) => {
+		const name = tag.slice(tag.indexOf(":") + 1);
+		if (Object.hasOwn(handlers, name)) handlers[name](getAttributes());
 	});
-	await finished(stream);
-	if (filledRows > MOST_FILLED_ROWS) throw tooManyRows();
-	return { cells: Math.max(width, 1) * height, errors };
+	const write = callbackify(async chunk => parser.write(chunk.toString()));
+	return pipeline(stream, new Writable({ write }));
+}
+
+function createSheetHandlers(sheet) {
+	let [cell, filledRowCount] = [{}, 0];
+	function recordValue() {
+		if (!cell.r) return;
+		const { row, column } = parseAddress(cell.r);
+		if (!sheet.styles[row] && ++filledRowCount > MOST_FILLED_ROWS) throw tooManyRows();
+		(sheet.styles[row] ??= [])[column] = Number(cell.s ?? 0);
+		if (cell.t === "e") sheet.errors.add(`${row},${column}`);
+		sheet.width = Math.max(sheet.width, column + 1);
+		sheet.height = Math.max(sheet.height, row + 1);
+	}
+	return {
+		c: attributes => (cell = attributes),
+		v: recordValue,
+		is: recordValue,
+		mergeCell: ({ ref }) => sheet.merges.push(ref.split(":").map(parseAddress)),
+	};
+}
+
+function createWorkbookHandlers({ tabs, fileNames, formats }) {
+	const formatCodes = new Map([DATE_TIME_FORMAT]);
+	let isInCellStyles = false;
+	return {
+		sheet: attributes => tabs.push(attributes),
+		Relationship: ({ Id, Type, Target }) =>
+			Type.endsWith("/worksheet") && fileNames.set(Id, basename(Target)),
+		numFmt: ({ numFmtId, formatCode }) => formatCodes.set(numFmtId, formatCode),
+		cellXfs: () => (isInCellStyles = true),
+		xf: ({ numFmtId }) => isInCellStyles && formats.push(formatCodes.get(numFmtId)),
+	};
 }
 
 /**
- * Covers what read-excel-file does not: it unpacks without limit, pads each sheet out to its farthest cell,
- * and reads a formula's error as a blank. Returns `isErrorCell(sheet, row, column)`, each counted from 0.
+ * Covers what read-excel-file does not: size limits, number formats, formula errors, merged ranges and hidden sheets.
+ * Returns `{formats, sheets}`, with the sheets in tab order. `sheet.styles[row][column]` is an index into `formats`.
  */
 export async function surveyWorkbook(bytes) {
 	const archive = await promisify(yauzl.fromBuffer)(bytes, { lazyEntries: true });
 	const entries = on(archive, "entry", { close: ["end"] });
-	const errorsBySheet = new Map();
-	let [size, cells] = [0, 0];
+	const workbook = { tabs: [], fileNames: new Map(), formats: [] };
+	const sheetsByFileName = new Map();
+	let [byteCount, cellCount] = [0, 0];
 	archive.readEntry();
 	for await (const [entry] of entries) {
-		// yauzl fails on a part that is longer than it claims to be.
-		size += entry.uncompressedSize;
-		if (size > MAX_UNPACKED_BYTES) throw overLimit();
-		const part = await surveyPart(await promisify(archive.openReadStream).call(archive, entry));
-		cells += part.cells;
-		if (cells > MAX_CELLS) throw overLimit();
-		if (part.errors.size) errorsBySheet.set(Number(/(\d+)\.xml$/.exec(entry.fileName)?.[1]), part.errors);
+		// yauzl fails on an entry that is longer than it declares.
+		byteCount += entry.uncompressedSize;
+		if (byteCount > MAX_UNPACKED_BYTES) throw createSizeError();
+		if (/^xl\/(?!sharedStrings|\w+\/\w+\/).*\.xml(\.rels)?$/.test(entry.fileName)) {
+			const sheet = { styles: [], errors: new Set(), merges: [], width: 0, height: 0 };
+			const stream = await promisify(archive.openReadStream).call(archive, entry);
+			await scanXml(stream, { ...createWorkbookHandlers(workbook), ...createSheetHandlers(sheet) });
+			sheetsByFileName.set(basename(entry.fileName), sheet);
+			// read-excel-file pads each sheet out to its farthest cell.
+			cellCount += sheet.width * sheet.height;
+			if (cellCount > MAX_CELLS) throw createSizeError();
+		}
 		archive.readEntry();
 	}
-	return (sheet, row, column) => errorsBySheet.get(sheet + 1)?.has(`${row + 1} ${column + 1}`);
+	const sheets = workbook.tabs.map(tab => {
+		const relationId = Object.entries(tab).find(([name]) => name.endsWith(":id"))?.[1];
+		return {
+			...sheetsByFileName.get(workbook.fileNames.get(relationId)),
+			isHidden: /hidden/i.test(tab.state),
+		};
+	});
+	return { formats: workbook.formats, sheets };
 }

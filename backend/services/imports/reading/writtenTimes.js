@@ -5,7 +5,8 @@ const LONGEST_MOMENT = 100;
 const EXCEL_DAY_ZERO = Date.UTC(1899, 11, 30);
 const MINUTES_A_DAY = 1440;
 
-const NO_TIME = /\b(tb[ad]|fcfs|asap|n\/?a|none|null|open|any ?time|no app(ointmen)?t|appt)\b|^-+$/g;
+const NO_TIME =
+	/\b(tb[ad]|fcfs|asap|n\/?a|none|null|open|any ?time|no app(ointmen)?t|appt|by)\b|^-+$|^24(\/7| ?h(ou)?rs?)$/g;
 const WEEKDAY = /\b(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?\b[.,]*/g;
 const NAMED_ZONE =
 	/(?<![a-z])\(?(z|utc|gmt|(?:[ecmph]|ak)[sd]?t|eastern|central|mountain|pacific)\b\)?(?![+-]\d)/g;
@@ -39,6 +40,7 @@ const parseTime = text =>
 	parseClockTime(
 		text
 			.replace(/^(12 )?noon$/, "12 pm")
+			.replace(/^24:?00$/, "23:59")
 			.replace(/(:\d\d):\d\d(\.\d+)?/, "$1")
 			.replace(/^(\d\d?)[.h](\d\d)(?= ?[ap]|$)(?<!\.[257][05]$)/, "$1:$2")
 			.replace(/ ?h(rs?)?$|(?<=\d{3})\.0$/, ""),

@@ -1,0 +1,35 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import writeExcelFile from "write-excel-file/node";
+import { readWorkbook } from "../../services/imports/reading/readWorkbook.js";
+
+async function readGrid(rows) {
+	const [{ grid }] = await readWorkbook(await writeExcelFile(rows, { buffer: true }));
+	return grid;
+}
+
+test("a date's format tells midnight from no time", async () => {
+	const cells = ["m/d/yyyy", "m/d/yyyy h:mm"].map(format => ({
+		type: Date,
+		value: new Date("2027-03-12"),
+		format,
+	}));
+	assert.deepEqual(await readGrid([cells]), [["2027-03-12", "2027-03-12 00:00:00"]]);
+});
+
+test("a number keeps the leading zeros of its format", async () => {
+	assert.deepEqual(await readGrid([[{ type: Number, value: 4417, format: "000000" }]]), [["004417"]]);
+});
+
+test("a cell merged down applies to each of its rows", async () => {
+	const rows = [
+		[{ value: "Northline", rowSpan: 2 }, { value: "A" }],
+		[null, { value: "B" }],
+		[null, { value: "C" }],
+	];
+	assert.deepEqual(await readGrid(rows), [
+		["Northline", "A"],
+		["Northline", "B"],
+		["", "C"],
+	]);
+});
