@@ -158,7 +158,9 @@ test("the needs count includes the items beyond a list's limit", async ({ carrie
 	const customer = { name: "Northline Logistics", email: "claims@example.com", claimWindowHours: 48 };
 	const { id: customerId } = await carrier.dispatcher.post("/customers", customer);
 	await Promise.all(Array.from({ length: 22 }, () => carrier.completeLoad({ customerId })));
+	await carrier.step((await carrier.assign()).stops[0], "arrive", minutesAgo(5));
 	const page = await open(carrier.dispatcher, "board", { viewport: PHONE });
-	await page.getByRole("radio", { name: "Needs you (22)" }).press("Space");
+	// 22 deadlines, and the phone of the driver on site.
+	await page.getByRole("radio", { name: "Needs you (23)" }).press("Space");
 	await expect(text(page, "2 less urgent items")).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { dotted } from "@docktally/rules/format";
 import { formatLocal } from "@docktally/rules/localTime";
-import { NOTICE_LABELS, noticesAt } from "@docktally/rules/notices";
+import { getCustomerNotices, NOTICE_LABELS, noticesAt } from "@docktally/rules/notices";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { useUser } from "../../stores/sessionStore";
@@ -69,7 +69,7 @@ function NoticeLog({ load, stop }) {
 }
 
 function BrokerTold({ load, stop }) {
-	const times = noticesAt(load, stop).flatMap(({ sentAt }) => (sentAt ? timeAt(stop, sentAt) : []));
+	const times = getCustomerNotices(load, stop).flatMap(({ sentAt }) => (sentAt ? timeAt(stop, sentAt) : []));
 	if (!times.length) return null;
 	return (
 		<Stack gap={10}>

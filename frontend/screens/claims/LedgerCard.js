@@ -9,13 +9,13 @@ const MAIL = {
 	failed: { tone: "red", state: "not mailed" },
 };
 
-const mailed = (what, { mailStatus, recipient }) => ({
+const describeMail = (label, { mailStatus, recipient, copiedTo }) => ({
 	icon: "mail-outline",
 	tone: MAIL[mailStatus].tone,
-	title: `${what} ${MAIL[mailStatus].state} to ${recipient}`,
+	title: `${label} ${MAIL[mailStatus].state} to ${recipient}${copiedTo ? `, with a copy to ${copiedTo}` : ""}`,
 });
 
-const payment = ({ cents, at }) =>
+const describePayment = ({ cents, at }) =>
 	cents > 0
 		? {
 				icon: "cash-outline",
@@ -28,12 +28,12 @@ const ENTRIES = {
 	drafted: () => ({ icon: "receipt-outline", title: "Drafted" }),
 	corrected: () => ({ icon: "create-outline", tone: "amber", title: "Corrected" }),
 	photoAsked: () => ({ icon: "camera-outline", title: "Asked the driver for paperwork" }),
-	sent: entry => mailed("Claim", entry),
-	followUp: entry => mailed("Follow-up", entry),
+	sent: entry => describeMail("Claim", entry),
+	followUp: entry => describeMail("Follow-up", entry),
 	markedSent: () => ({ icon: "cloud-upload-outline", tone: "blue", title: "Marked sent" }),
 	approved: () => ({ icon: "checkmark-circle-outline", tone: "green", title: "Approved" }),
 	disputed: () => ({ icon: "alert-circle-outline", tone: "red", title: "Disputed" }),
-	payment,
+	payment: describePayment,
 	writtenOff: () => ({ icon: "remove-circle-outline", title: "Written off" }),
 	void: () => ({ icon: "close-circle-outline", title: "Voided" }),
 };
