@@ -46,7 +46,7 @@ function applyPayment(claim, { cents, at }) {
 }
 
 /** The payments among a claim's `entries` that have not been undone, oldest first. */
-export function getEffectivePayments(entries) {
+function getEffectivePayments(entries) {
 	const payments = [];
 	for (const entry of entries.filter(({ kind }) => kind === "payment")) {
 		if (entry.cents > 0) payments.push(entry);
