@@ -1,6 +1,6 @@
 import { claimDeadline } from "./claimDeadline.js";
 import { claimedLoad } from "./corrections.js";
-import { minutesLate } from "./detention.js";
+import { getMinutesLate } from "./detention.js";
 import { sourceLabel } from "./evidence.js";
 import { formatMinutes } from "./format.js";
 import { DOCUMENT_TYPES } from "./limits.js";
@@ -19,7 +19,7 @@ export const stepAt = (load, stop, kind) =>
 
 function checkPunctuality(load, stop) {
 	if (!stop.appointmentAt) return { ...pass("No appointment to be late for"), packetLabel: null };
-	const late = minutesLate(stop);
+	const late = getMinutesLate(stop);
 	if (!late) return pass("On time for the appointment");
 	const label = `Arrived ${formatMinutes(late)} late`;
 	return late <= load.policy.lateGraceMinutes ? pass(`${label}, which the terms allow`) : gap(label);

@@ -1,3 +1,4 @@
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { formatCount, formatMinutes, formatMoney, formatSpan } from "./format.js";
 import { DAY, latest, MINUTE, toMs } from "./units.js";
 
@@ -8,9 +9,9 @@ const ROUNDINGS = {
 };
 
 /** Whole minutes between the end of the appointment and the arrival; 0 when on time. */
-export function minutesLate({ arrivedAt, appointmentAt, appointmentEndAt }) {
+export function getMinutesLate({ arrivedAt, appointmentAt, appointmentEndAt }) {
 	if (!arrivedAt || !appointmentAt) return 0;
-	return Math.max(0, Math.floor((toMs(arrivedAt) - toMs(appointmentEndAt ?? appointmentAt)) / MINUTE));
+	return Math.max(0, differenceInMinutes(arrivedAt, appointmentEndAt ?? appointmentAt));
 }
 
 function clockStart({ startBasis }, { arrivedAt, checkedInAt, appointmentAt }) {
@@ -64,7 +65,7 @@ function priceStop(policy, stop, endAt, loadCapLeft) {
 	const { startAt, from } = clockStart(policy, stop);
 	const price = { ...nothing, startAt, freeEndsAt: startAt + policy.freeMinutes * MINUTE };
 	const { lateGraceMinutes = Infinity, maxCentsPerStop = Infinity, layover } = policy;
-	const late = minutesLate(stop);
+	const late = getMinutesLate(stop);
 	if (late > lateGraceMinutes) {
 		const label = `${formatMinutes(late)} late, where the terms allow ${formatMinutes(lateGraceMinutes)}`;
 		steps.push({ label, value: formatMoney(0) });
