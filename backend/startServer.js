@@ -2,7 +2,6 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 import { createApp } from "./app.js";
 import { connectDatabase, plainPool, sequelize } from "./config/database.js";
-import { limitHeapGrowth } from "./config/heapGrowth.js";
 import { logger } from "./config/logger.js";
 import { migrate } from "./config/migrate.js";
 import { runtime } from "./config/runtime.js";
@@ -16,7 +15,6 @@ const KEEP_ALIVE_MS = 75_000;
 
 /** Migrates, then listens. `stop` finishes the requests and jobs under way. */
 export async function startServer({ settings, mailer, photoStore, pushSender, app = createApp(settings) }) {
-	limitHeapGrowth();
 	logger.level = settings.LOG_LEVEL;
 	connectDatabase(settings.DATABASE_URL);
 	const pool = plainPool(settings.DATABASE_URL, 6);

@@ -1,16 +1,21 @@
-import { findRefusedRows, runImport } from "../services/imports/importService.js";
+import { runImport } from "../services/imports/importService.js";
 import { TEMPLATES } from "../services/imports/templates.js";
 import { sendCsv } from "./sendCsv.js";
 
 export const run =
 	kind =>
 	({ scope, body, req }) =>
-		runImport(scope, { ...body, kind, file: req.file });
+		runImport(scope, req.file, { ...body, kind });
 
 export const refused =
 	kind =>
 	async ({ scope, body, req, res }) => {
-		const { headings, rows } = await findRefusedRows(scope, { ...body, kind, file: req.file });
+		const { headings, rows } = await runImport(scope, req.file, {
+			...body,
+			kind,
+			dryRun: true,
+			withCells: true,
+		});
 		return sendCsv(res, `refused-${kind}.csv`, headings, [rows]);
 	};
 

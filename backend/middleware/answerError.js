@@ -11,7 +11,7 @@ function isDatabaseAway(error) {
 	return error instanceof DatabaseError && (!error.parent.severity || PASSING_FAULT.test(error.parent.code));
 }
 
-function toRefusal(error) {
+export function toRefusal(error) {
 	if (error instanceof Refusal) return error;
 	if (isStorageQuotaError(error)) {
 		return tooLarge(

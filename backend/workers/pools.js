@@ -1,13 +1,19 @@
 import { availableParallelism } from "node:os";
 import { Piscina } from "piscina";
 
-const IDLE_MS = 20_000;
-
-const newPool = maxThreads => new Piscina({ minThreads: 0, maxThreads, idleTimeout: IDLE_MS });
-
-// Two pools, so that a long import never makes anyone wait to sign in.
-const passwords = newPool(Math.ceil(availableParallelism() / 4));
-const heavyWork = newPool(2);
+// Two pools, so that a long PDF never makes anyone wait to sign in.
+const passwords = new Piscina({
+	minThreads: 0,
+	maxThreads: Math.ceil(availableParallelism() / 4),
+	idleTimeout: 20_000,
+});
+// An idle thread never collects the buffers of its last photos, so it ends soon.
+const heavyWork = new Piscina({
+	minThreads: 0,
+	maxThreads: 2,
+	idleTimeout: 3000,
+	resourceLimits: { maxYoungGenerationSizeMb: 8 },
+});
 
 const fileOf = worker => new URL(`${worker}.worker.js`, import.meta.url).href;
 const passwordTask = name => ({ filename: fileOf("password"), name });

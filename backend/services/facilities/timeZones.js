@@ -1,8 +1,10 @@
-import { offThread } from "../../workers/pools.js";
-import findTimeZones from "../../workers/timeZones.worker.js";
+import { find, setCache } from "geo-tz";
+import { LRUCache } from "lru-cache";
+import { inBatches } from "../inBatches.js";
 
-/** The time zone of each `{lat, lon}`. A single one is found here, so that a form never waits behind an import. */
-export async function timeZonesAt(places) {
-	const points = places.map(({ lat, lon }) => ({ lat, lon }));
-	return points.length > 1 ? offThread("timeZones", points) : findTimeZones(points);
-}
+// geo-tz keeps every border that it has read unless it is given a bounded cache.
+setCache({ store: new LRUCache({ max: 200 }) });
+
+/** The time zone of each `{lat, lon}`. */
+export const timeZonesAt = places =>
+	inBatches(places, batch => batch.map(({ lat, lon }) => find(lat, lon)[0]));

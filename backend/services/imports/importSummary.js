@@ -49,7 +49,7 @@ function preview(kind, records) {
 }
 
 /** What an import did or would do. Only `rejected` grows with the file. */
-export function importSummary({ kind, records, questions, sheet, columns, missing, policy }) {
+export function summarizeImport({ kind, records, questions, sheet, columns, missing, policy }) {
 	const count = outcome => records.filter(record => outcomeOf(record) === outcome).length;
 	const saved = records.filter(needsSaving);
 	const accepted = records.filter(isAccepted);
@@ -78,5 +78,15 @@ export function importSummary({ kind, records, questions, sheet, columns, missin
 		openQuestions: open.length,
 		questions: questions.all.filter(question => shown.has(question)),
 		preview: preview(kind, saved),
+	};
+}
+
+/** The refused rows with their reasons, as a table that can be corrected and imported again. */
+export function tabulateRefusedRows({ columns, rows, records }) {
+	const cellsByRow = new Map(rows.map(({ number, cells }) => [number, cells]));
+	const padCells = cells => Object.assign(Array(columns.length).fill(""), cells);
+	return {
+		headings: ["Refused row", "Reason", ...columns.map(column => column.heading)],
+		rows: rejectedRows(records).map(({ row, message }) => [row, message, ...padCells(cellsByRow.get(row))]),
 	};
 }

@@ -173,11 +173,11 @@ test("one long file sent three times at once goes in once, with progress", async
 	(await listen(t, dispatcher)).socket.on("import:progress", ({ done, total }) =>
 		progress.push(`${done}/${total}`),
 	);
-	const file = Array.from({ length: 300 }, (_, index) =>
+	const file = Array.from({ length: 600 }, (_, index) =>
 		loadRow({ "Load #": `L${index}`, Customer: "Northline" }),
 	);
 	const results = await Promise.all([1, 2, 3].map(() => importLoads(file)));
-	assert.deepEqual(results.map(result => result.created).sort(), [0, 0, 300]);
+	assert.deepEqual(results.map(result => result.created).sort(), [0, 0, 600]);
 	assert.deepEqual([(await list("/facilities")).length, (await list("/customers")).length], [3, 1]);
-	await waitUntil(() => String(progress) === "250/300,300/300");
+	await waitUntil(() => String(progress) === "250/600,500/600,600/600");
 });

@@ -41,10 +41,10 @@ function rowReaders(columns, rows) {
 }
 
 /** All that a file says without the database: its `columns` and a record for each load or facility. */
-export async function readImport({ kind, bytes, mapping = {}, layouts = {}, withCells }) {
+export async function readImport({ kind, bytes, mapping = {}, remembered = {}, withCells }) {
 	const sheets = await readSheets(bytes);
 	const table = findTable(sheets);
-	const { columns, layoutKey } = chooseFields(kind, table, mapping, layouts);
+	const { columns, layoutKey } = chooseFields(kind, table, mapping, remembered);
 	if (sheets[0].isLegacyEncoding) checkAccents(columns, table.rows);
 	const missing = missingColumns(kind, columns);
 	const records = missing
