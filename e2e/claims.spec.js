@@ -168,3 +168,15 @@ test("on a phone, a load with no detention is corrected from its paperwork and m
 	await expect(heading(page, "Claim 1002")).toBeVisible();
 	await expect(group(page, "Claim amount")).toContainText("$45.00");
 });
+
+test("on a server with no mail, a finished load is marked sent in three taps", async ({ carrier, open }) => {
+	const { reference } = await carrier.completeLoad();
+	const prepare = page => page.route("**/config", route => route.fulfill({ json: { mail: false } }));
+	const page = await open(carrier.dispatcher, "claims", { prepare });
+	await button(page, new RegExp(reference)).click();
+	await expect(heading(page, "Claim 1001")).toBeVisible();
+	await expect(button(page, "Send to broker")).toBeHidden();
+	await button(page, "Download and mark sent").click();
+	const [summary] = await pdfPages(await download(page, button(page, "Mark sent")));
+	expect(summary).toContain("AMOUNT DUE $15.00");
+});

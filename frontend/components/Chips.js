@@ -6,7 +6,7 @@ import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 
 /** One choice among a few `options: [{value, label}]`. */
-export function Chips({ label, options, value, onChange }) {
+export function Chips({ label, options, value, wrap = true, onChange }) {
 	const colors = useColors();
 	const defaultStyle = { backgroundColor: colors.card, borderColor: colors.line };
 	const selectedStyle = { ...colors.tint("blue"), borderColor: colors.blue };
@@ -19,7 +19,7 @@ export function Chips({ label, options, value, onChange }) {
 	}
 
 	return (
-		<Row wrap gap={8} role="radiogroup" aria-label={label} style={styles.group}>
+		<Row wrap={wrap} gap={8} role="radiogroup" aria-label={label} style={wrap && styles.group}>
 			{options.map(option => {
 				const isSelected = option.value === value;
 				return (

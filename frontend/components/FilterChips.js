@@ -9,7 +9,7 @@ export const FilterChips = props => (
 		showsHorizontalScrollIndicator={false}
 		style={styles.line}
 	>
-		<Chips {...props} />
+		<Chips wrap={false} {...props} />
 	</ScrollView>
 );
 

@@ -9,7 +9,7 @@ export function ScreenHeader({ title, subtitle, back, badge, actions }) {
 	const navigation = useNavigation();
 	const wide = useIsWide();
 	return (
-		<Row wrap spread style={styles.header}>
+		<Row wrap={!wide} spread style={styles.header}>
 			<Row gap={wide ? 10 : 6} style={styles.identity}>
 				{back && (
 					<IconButton
@@ -41,7 +41,7 @@ export function ScreenHeader({ title, subtitle, back, badge, actions }) {
 				{!wide && badge}
 			</Row>
 			{actions && (
-				<Row wrap gap={8} style={styles.actions}>
+				<Row wrap gap={8} style={!wide && styles.actions}>
 					{actions}
 				</Row>
 			)}

@@ -3,13 +3,21 @@ import { currentStop } from "@docktally/rules/loadStatus";
 import { formatLocal } from "@docktally/rules/localTime";
 import { stopClock } from "@docktally/rules/stopClock";
 import { MINUTE } from "@docktally/rules/units";
+import { StyleSheet } from "react-native";
 import { useNow } from "../../hooks/useNow";
 import { Row, Stack } from "../Layout";
 import { Text } from "../Text";
 import { ClockBar, PHASE_TONES } from "./ClockBar";
 
 const Reading = ({ label, value, align, variant = "timer", tone }) => (
-	<Stack gap={0} align={align} role="timer" aria-label={`${label} ${value}`} accessible>
+	<Stack
+		gap={0}
+		align={align}
+		style={styles.reading}
+		role="timer"
+		aria-label={`${label} ${value}`}
+		accessible
+	>
 		<Text variant="label" tone="muted">
 			{label}
 		</Text>
@@ -23,22 +31,29 @@ const Reading = ({ label, value, align, variant = "timer", tone }) => (
 export function clockNote({ phase, layover, capped, overMs, freeLeftMs }) {
 	if (phase === "forfeited") return "late, so not billed";
 	if (layover) return "layover";
-	if (phase === "detention") return capped ? "at the cap" : `${formatMinutes(overMs / MINUTE)} over`;
+	if (phase === "detention" && capped) return "at the cap";
+	if (phase === "detention") return `${overMs < MINUTE ? "just" : formatMinutes(overMs / MINUTE)} over`;
 	return `${phase === "warning" ? formatSpan(freeLeftMs) : formatMinutes(freeLeftMs / MINUTE)} left`;
 }
 
 /** Time on site and the money so far, for a card. */
 export function StopTimer({ load, stop }) {
 	const clock = stopClock(load, stop, useNow());
+	const endedInFreeTime = currentStop(load)?.id !== stop.id && ["free", "warning"].includes(clock.phase);
+	const note = `${clock.overMs || clock.forfeited ? "Detention" : "Free time"}: ${clockNote(clock)}`;
 	return (
 		<Stack gap={8}>
 			<Row spread wrap align="flex-end">
-				<Reading label="On site" value={formatTimer(clock.onSiteMs)} tone={PHASE_TONES[clock.phase]} />
+				<Reading
+					label="On site"
+					value={formatTimer(clock.onSiteMs)}
+					tone={endedInFreeTime ? "text" : PHASE_TONES[clock.phase]}
+				/>
 				<Reading label="Detention" value={formatMoney(clock.cents)} variant="figure" align="flex-end" />
 			</Row>
 			<ClockBar clock={clock} />
 			<Text variant="small" tone="muted">
-				{clock.overMs || clock.forfeited ? "Detention" : "Free time"}: {clockNote(clock)}
+				{endedInFreeTime ? "Ended within free time" : note}
 			</Text>
 		</Stack>
 	);
@@ -80,3 +95,5 @@ export function StopTimers({ load, stop }) {
 		</Stack>
 	);
 }
+
+const styles = StyleSheet.create({ reading: { flexGrow: 1 } });

@@ -1,42 +1,56 @@
-import { isDraft, isUnpaid, packetName } from "@docktally/rules/claimLedger";
+import { isDraft, isUnpaid } from "@docktally/rules/claimLedger";
 import { Button } from "../../components/Button";
 import { useAction } from "../../hooks/useAction";
 import { useOpenClaim } from "../../hooks/useOpenClaim";
-import { api } from "../../services/api";
+import { useServerConfig } from "../../hooks/useServerConfig";
+import { downloadPacket } from "./downloadPacket";
+import { MarkSentButton } from "./MarkSentButton";
 import { PaymentSheet } from "./PaymentSheet";
 import { SendSheet } from "./SendSheet";
 
-export const downloadPacket = claim => api.download(`/claims/${claim.id}/pdf`, packetName(claim));
+function NextStepButton({ claim, onOpen, ...button }) {
+	const canMail = useServerConfig().mail;
+	const openClaim = useOpenClaim();
+	if (isDraft(claim) && !canMail) return <MarkSentButton {...button} claim={claim} disabled={!claim.cents} />;
+	if (isDraft(claim)) {
+		return (
+			<Button
+				{...button}
+				icon="mail"
+				label="Send to broker"
+				disabled={!claim.cents}
+				onPress={() => onOpen(SendSheet)}
+			/>
+		);
+	}
+	if (isUnpaid(claim)) {
+		return <Button {...button} icon="cash" label="Record payment" onPress={() => onOpen(PaymentSheet)} />;
+	}
+	if (claim.status !== "void") return null;
+	return (
+		<Button
+			{...button}
+			label="Claim again"
+			busy={openClaim.busy}
+			onPress={() => openClaim.run(claim.loadId)}
+		/>
+	);
+}
 
-/** The packet, and the claim's one next step. */
+/** The PDF download and the claim's primary action. */
 export function MainActions({ claim, grow, onOpen }) {
 	const download = useAction(downloadPacket);
-	const again = useOpenClaim();
-	const next = { kind: "primary", grow };
-	const packetLabel = isDraft(claim) ? "Preview PDF" : "Download PDF";
+	const pdfLabel = isDraft(claim) ? "Preview PDF" : "Download PDF";
 	return (
 		<>
 			<Button
-				aria-label={packetLabel}
-				{...(grow ? { label: "PDF", icon: "download-outline" } : { label: packetLabel })}
+				aria-label={pdfLabel}
+				label={grow ? "PDF" : pdfLabel}
+				icon={grow && "download-outline"}
 				busy={download.busy}
 				onPress={() => download.run(claim)}
 			/>
-			{isDraft(claim) && (
-				<Button
-					{...next}
-					icon="mail"
-					label="Send to broker"
-					disabled={!claim.cents}
-					onPress={() => onOpen(SendSheet)}
-				/>
-			)}
-			{isUnpaid(claim) && (
-				<Button {...next} icon="cash" label="Record payment" onPress={() => onOpen(PaymentSheet)} />
-			)}
-			{claim.status === "void" && (
-				<Button {...next} label="Claim again" busy={again.busy} onPress={() => again.run(claim.loadId)} />
-			)}
+			<NextStepButton kind="primary" grow={grow} claim={claim} onOpen={onOpen} />
 		</>
 	);
 }

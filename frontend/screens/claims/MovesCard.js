@@ -11,18 +11,12 @@ import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Row } from "../../components/Layout";
 import { useAction } from "../../hooks/useAction";
-import { downloadPacket } from "./MainActions";
+import { useServerConfig } from "../../hooks/useServerConfig";
+import { MarkSentButton } from "./MarkSentButton";
 import { PaymentSheet } from "./PaymentSheet";
 import { SendSheet } from "./SendSheet";
 import { StatusSheet, statusWords } from "./StatusSheet";
 import { useClaimPost } from "./useClaimPost";
-
-const MARK_SENT = {
-	title: "Mark this claim sent?",
-	message:
-		"You get the PDF for the broker's portal, and nothing is mailed. The claim can't be changed afterwards.",
-	yes: "Mark sent",
-};
 
 function UndoPaymentButton({ claim }) {
 	const { run, busy } = useAction(useClaimPost(claim), {
@@ -40,15 +34,12 @@ function UndoPaymentButton({ claim }) {
 /** Everything that can be done with a claim besides its main action. */
 export function MovesCard({ claim, onOpen }) {
 	const post = useClaimPost(claim);
-	const markSent = useAction(() => post("mark-sent").then(downloadPacket), {
-		question: MARK_SENT,
-		success: "Marked sent",
-	});
+	const canMail = useServerConfig().mail;
 	const followUp = useAction(() => post("follow-up"), { success: "Follow-up sent" });
 	if (claim.status === "void") return null;
 	return (
 		<Card title={isDraft(claim) ? "Other options" : "Update"}>
-			{allowsMove(claim, "followUp") && !claim.mailFailed && (
+			{canMail && allowsMove(claim, "followUp") && !claim.mailFailed && (
 				<Button
 					icon="mail-outline"
 					label="Send a follow-up"
@@ -56,13 +47,8 @@ export function MovesCard({ claim, onOpen }) {
 					onPress={claim.recipient ? followUp.run : () => onOpen(SendSheet, { action: "follow-up" })}
 				/>
 			)}
-			{allowsMove(claim, "markedSent") && claim.cents > 0 && (
-				<Button
-					icon="download-outline"
-					label="Download and mark sent"
-					busy={markSent.busy}
-					onPress={markSent.run}
-				/>
+			{canMail && allowsMove(claim, "markedSent") && claim.cents > 0 && (
+				<MarkSentButton icon="download-outline" claim={claim} />
 			)}
 			<Row wrap gap={8}>
 				{MARKED_STATUSES.filter(status => allowsMove(claim, status)).map(status => (

@@ -6,12 +6,9 @@ import { Banner } from "../../components/Banner";
 import { EmailField, TextField } from "../../components/forms/TextField";
 import { Stack } from "../../components/Layout";
 import { Text } from "../../components/Text";
-import { useApi } from "../../hooks/useApi";
 import { useNow } from "../../hooks/useNow";
 import { CheckList, checkPayee } from "./CheckList";
 import { ClaimSheet } from "./ClaimSheet";
-
-const NO_MAIL = 'This server can\'t send e-mail. Choose "Download and mark sent", and send the PDF yourself.';
 
 function FailedChecks({ claim }) {
 	const checks = [...brokerChecks(claim, useNow()), checkPayee(claim.company), ...overbillingWarnings(claim)];
@@ -27,7 +24,6 @@ function FailedChecks({ claim }) {
 
 export function SendSheet({ claim, action = "send", onClose }) {
 	const { contactEmail } = claim.load;
-	const config = useApi("/config");
 	const what = action === "send" ? `claim ${claim.number}` : "a follow-up";
 	return (
 		<ClaimSheet
@@ -39,11 +35,7 @@ export function SendSheet({ claim, action = "send", onClose }) {
 			success={`Sent ${what}`}
 			onClose={onClose}
 		>
-			{config.data?.mail === false ? (
-				<Banner message={NO_MAIL} />
-			) : (
-				isDraft(claim) && <FailedChecks claim={claim} />
-			)}
+			{isDraft(claim) && <FailedChecks claim={claim} />}
 			<EmailField
 				name="to"
 				label="To"

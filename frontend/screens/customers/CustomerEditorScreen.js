@@ -9,6 +9,7 @@ import { EmailField, TextField } from "../../components/forms/TextField";
 import { LoadedScreen } from "../../components/LoadedScreen";
 import { PolicyFields } from "../../components/policy/PolicyFields";
 import { useApi } from "../../hooks/useApi";
+import { useServerConfig } from "../../hooks/useServerConfig";
 import { api } from "../../services/api";
 
 const NEW_CUSTOMER = {
@@ -21,6 +22,11 @@ const NEW_CUSTOMER = {
 };
 
 const WhileOn = ({ name, children }) => (useWatch({ name }) ? children : null);
+
+const NoMailWarning = () =>
+	!useServerConfig().mail && (
+		<Banner message="This server can't send e-mail, so no notice will go out. Ask whoever runs it to set up mail." />
+	);
 
 function saveCustomer({ id, hasTerms, policy, ...fields }) {
 	const customer = { ...fields, policy: hasTerms ? policy : null };
@@ -53,6 +59,7 @@ const CustomerEditor = ({ customer }) => (
 			/>
 		</Card>
 		<Card title="Notices">
+			<NoMailWarning />
 			<SwitchField
 				name="noticesOn"
 				title="Send notices"

@@ -1,6 +1,7 @@
 import { formatCount, formatMinutes, formatMoney } from "@docktally/rules/format";
 import { MAX } from "@docktally/rules/limits";
-import { useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState } from "react";
 import { FilterChips } from "../../components/FilterChips";
 import { FactRow } from "../../components/ItemRow";
 import { Row } from "../../components/Layout";
@@ -52,8 +53,9 @@ function Charts({ view: { charts, nameOf }, rows }) {
 }
 
 export function ReportsScreen({ navigation, route: { params = {} } }) {
-	const [openedAt] = useState(Date.now);
-	const period = periodOf(params, openedAt);
+	const [focusedAt, setFocusedAt] = useState(Date.now);
+	useFocusEffect(useCallback(() => setFocusedAt(Date.now()), []));
+	const period = periodOf(params, focusedAt);
 	const { from, to } = period;
 	const { value: by } = REPORTS.find(({ value }) => value === params.by) ?? REPORTS[0];
 	const view = REPORT_VIEWS[by];
@@ -63,7 +65,7 @@ export function ReportsScreen({ navigation, route: { params = {} } }) {
 		{ from, to, utcOffsetMinutes, limit: MAX.pageSize },
 		{ placeholderData: undefined },
 	);
-	const totals = useApi("/reports/totals", { from, to });
+	const totals = useApi("/reports/totals", { from, to }, { enabled: report.isEnabled });
 
 	const header = (
 		<>
