@@ -3,24 +3,33 @@ import { open } from "node:fs/promises";
 import { parseArgs } from "node:util";
 import { MINUTE } from "@docktally/rules/units";
 import { replayTrack } from "./replayTrack.js";
+import { scoreTracks } from "./scoreTracks.js";
 
-const { values, positionals } = parseArgs({ allowPositionals: true, options: { thin: { type: "string" } } });
+const options = { thin: { type: "string" }, score: { type: "boolean" } };
+const { values, positionals } = parseArgs({ allowPositionals: true, options });
 const eventDelayMs = values.thin && values.thin * MINUTE;
 
-function fail(message) {
+function exitWithError(message) {
 	console.error(message);
 	process.exit(1);
 }
 
-const path = positionals[0] ?? fail("Usage: npm run replay -- FILE [--thin MINUTES_LATE]");
-const file = await open(path).catch(error => fail(error.message));
-let number = 0;
+const path = positionals[0] ?? exitWithError("Usage: npm run replay -- FILE [--thin MINUTES_LATE] [--score]");
+const file = await open(path).catch(error => exitWithError(error.message));
+const results = [];
+let lineNumber = 0;
 for await (const line of file.readLines()) {
-	number += 1;
+	lineNumber += 1;
+	if (!line.trim()) continue;
 	try {
-		if (line.trim()) console.log(JSON.stringify(replayTrack(JSON.parse(line.trim()), eventDelayMs)));
+		const track = JSON.parse(line.trim());
+		const actual = replayTrack(track, eventDelayMs);
+		if (!values.score) console.log(JSON.stringify(actual));
+		else if (track.expect) results.push({ actual, expected: track.expect });
+		else exitWithError(`Line ${lineNumber} has no "expect" field, which --score needs.`);
 	} catch (error) {
-		console.error(`Line ${number} is not a track of the form {id, facility, fixes}: ${error.message}`);
+		console.error(`Line ${lineNumber} is not a track of the form {id, facility, fixes}: ${error.message}`);
 		process.exitCode = 1;
 	}
 }
+if (values.score) console.log(JSON.stringify(scoreTracks(results)));

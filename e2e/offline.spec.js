@@ -1,6 +1,6 @@
 import { MINUTE, toMs } from "@docktally/rules/units";
 import { minutesAgo } from "../backend/tests/support/carrier.js";
-import { button, fillIn, text } from "./support/controls.js";
+import { button, fillIn, goTo, text } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
 import { inspect } from "./support/inspect.js";
 import { givePhoto } from "./support/paperwork.js";
@@ -149,4 +149,32 @@ test("steps queued offline in two tabs all reach the server", async ({ carrier, 
 	await expect
 		.poll(() => carrier.dispatcher.get(`/loads/${id}`))
 		.toMatchObject({ events: [{ kind: "arrive" }, { kind: "checkIn" }, { kind: "atDoor" }] });
+});
+
+async function openOfflineAfterDelivery({ carrier, open }) {
+	const { reference } = await carrier.completeLoad();
+	const page = await open(carrier.driver, "loads");
+	await expect(text(page, "No loads assigned yet.")).toBeVisible();
+	await page.context().setOffline(true);
+	return { page, reference };
+}
+
+test("Loads asks for a finished load's missing POD until it is added, offline too", async ({
+	carrier,
+	open,
+}) => {
+	const { page } = await openOfflineAfterDelivery({ carrier, open });
+	const banner = page.getByRole("alert").filter({ hasText: "The POD from Redbud Grocers DC is missing." });
+	await button(banner, "Add photo").click();
+	await givePhoto(page);
+	await expect(button(page, "View POD, stop 2, not sent yet")).toBeVisible();
+	await button(page, "Back").click();
+	await expect(text(page, "No loads assigned yet.")).toBeVisible();
+	await expect(banner).toBeHidden();
+});
+
+test("History lists the stored loads while offline", async ({ carrier, open }) => {
+	const { page, reference } = await openOfflineAfterDelivery({ carrier, open });
+	await goTo(page, "History");
+	await expect(button(page, new RegExp(reference))).toContainText("$15.00");
 });

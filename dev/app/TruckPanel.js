@@ -1,5 +1,4 @@
 import { Button } from "@docktally/frontend/components/Button";
-import { Icon } from "@docktally/frontend/components/Icon";
 import { ItemRow } from "@docktally/frontend/components/ItemRow";
 import { Stack } from "@docktally/frontend/components/Layout";
 import { Text } from "@docktally/frontend/components/Text";
@@ -7,11 +6,9 @@ import { useDriverLoads } from "@docktally/frontend/hooks/useDriverLoads";
 import { useNow } from "@docktally/frontend/hooks/useNow";
 import { queueStep } from "@docktally/frontend/services/driver/outbox";
 import { syncDriver } from "@docktally/frontend/services/driver/sync";
-import { useUser } from "@docktally/frontend/stores/sessionStore";
 import { formatDistance } from "@docktally/rules/format";
 import { currentStop, isOnSite } from "@docktally/rules/loadStatus";
 import { HOUR, toMs } from "@docktally/rules/units";
-import { useState } from "react";
 import { useStore } from "zustand";
 import { drive, metersFromPin, truckStore } from "./pretendTruck";
 
@@ -57,26 +54,20 @@ function Trips({ load, onDrive }) {
 
 /** Drives the pretend truck to and from a signed-in driver's current stop, and then calls `onDrive`. */
 export function TruckPanel({ onDrive }) {
-	const [open, setOpen] = useState(true);
 	const { trip } = useStore(truckStore);
 	const { data: loads = [] } = useDriverLoads();
 	const now = useNow();
-	if (useUser()?.role !== "driver") return null;
-
 	const [load] = loads.filter(currentStop).sort((one, other) => urgency(one) - urgency(other));
-	const place = trip && `${formatDistance(metersFromPin(trip, now))} from ${trip.pin.name}`;
+	const position = trip && `${formatDistance(metersFromPin(trip, now))} from ${trip.pin.name}`;
 	return (
 		<Stack>
 			<ItemRow
 				icon="navigate-outline"
 				tone="blue"
 				title="Pretend truck"
-				detail={load ? (place ?? "Not started") : "No open load to drive to"}
-				onPress={() => setOpen(!open)}
-			>
-				<Icon name={open ? "chevron-up" : "chevron-down"} tone="muted" />
-			</ItemRow>
-			{open && load && <Trips load={load} onDrive={onDrive} />}
+				detail={load ? (position ?? "Not started") : "No open load to drive to"}
+			/>
+			{load && <Trips load={load} onDrive={onDrive} />}
 		</Stack>
 	);
 }

@@ -182,3 +182,8 @@ test("a jump that the next fixes bear out is real", () => {
 	];
 	assertVisit(tracked(jumps), "08:00", "08:00:20", 0);
 });
+
+test("a jump is confirmed by one more fix at the same position minutes later", () => {
+	const fixes = [fixAt("07:59", 500_000), fixAt("08:00", 40), fixAt("08:45", 40)];
+	assert.deepEqual(tracked(fixes), ["dock arrive 08:00:00 gps"]);
+});

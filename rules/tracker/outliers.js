@@ -7,14 +7,15 @@ export const DRIFT_M = 100;
 export const YARD_SPEED_MPS = 4;
 
 // A burst of outliers is short in count or in duration, so a jump is confirmed by a run that exceeds both.
-const LONG_RUN = { fixCount: 3, durationMs: 3 * MINUTE };
+const MOVING_RUN = { fixCount: 3, durationMs: 3 * MINUTE };
+const STATIONARY_RUN = { fixCount: 2, durationMs: 3 * MINUTE };
 // Not enough after fixes that showed the truck driving: those were live, and cannot have been stale.
 const DENSE_RUN = { fixCount: 7, durationMs: 15 * SECOND };
 /** A truck that has not covered DRIFT_M in this time is not driving. */
 export const DRIVING_WINDOW_MS = 30 * SECOND;
 // A jump that ends within this fraction of its length from the previous position reverses the last move.
 const REVERSAL_FRACTION = 1 / 4;
-// Holds a LONG_RUN at one fix a second, and bounds a run that is never confirmed.
+// Holds 3 minutes at one fix a second, and bounds a run that is never confirmed.
 const MAX_PENDING_COUNT = 200;
 
 /**
@@ -49,7 +50,7 @@ function confirmsJump({ last, isDriving }, run) {
 	if (!hasMoved(run) && isDegraded(run.at(-1), last)) return false;
 	const reaches = ({ fixCount, durationMs }) =>
 		run.length >= fixCount && run.at(-1).at - run[0].at >= durationMs;
-	return reaches(LONG_RUN) || (!isDriving && reaches(DENSE_RUN));
+	return reaches(hasMoved(run) ? MOVING_RUN : STATIONARY_RUN) || (!isDriving && reaches(DENSE_RUN));
 }
 
 function advanceFilter({ last, origin, previous }, fix) {

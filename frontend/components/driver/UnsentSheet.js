@@ -13,7 +13,11 @@ import { SectionLabel, Text } from "../Text";
 export function UnsentSheet({ steps, photos, onClose }) {
 	const send = useAction(syncDriver);
 	return (
-		<Sheet title="Not sent yet" onClose={onClose}>
+		<Sheet
+			title="Not sent yet"
+			footer={<Button kind="primary" label="Send now" busy={send.busy} onPress={send.run} />}
+			onClose={onClose}
+		>
 			<Text tone="muted">These keep their original times, and go by themselves once there is a signal.</Text>
 			{steps.length > 0 && <SectionLabel>Steps</SectionLabel>}
 			{steps.map(({ event, place }) => (
@@ -27,7 +31,6 @@ export function UnsentSheet({ steps, photos, onClose }) {
 			{photos.map(({ document: { id, type }, place, failure }) => (
 				<UploadStatus key={id} id={id} title={dotted(type, place.name)} failure={failure} />
 			))}
-			<Button kind="primary" label="Send now" busy={send.busy} onPress={send.run} />
 		</Sheet>
 	);
 }

@@ -1,4 +1,5 @@
-import { laneLabel } from "@docktally/rules/labels";
+import { dotted } from "@docktally/rules/format";
+import { appointmentLabel, laneLabel, STOP_TYPE_LABELS } from "@docktally/rules/labels";
 import { currentStop } from "@docktally/rules/loadStatus";
 import { useNavigation } from "@react-navigation/native";
 import { Banner } from "../../components/Banner";
@@ -39,7 +40,10 @@ function LoadDetail({ load, onRefresh }) {
 			<SectionLabel>Stops</SectionLabel>
 			{load.stops.map(stop => (
 				<Card key={stop.id} onPress={() => navigation.navigate("Stop", { loadId: load.id, stopId: stop.id })}>
-					<StopHeading stop={stop}>
+					<StopHeading
+						stop={stop}
+						detail={dotted(STOP_TYPE_LABELS[stop.type], stop.appointmentAt && appointmentLabel(stop))}
+					>
 						<StatusPill status={stop.status} />
 					</StopHeading>
 					{stop.arrivedAt && <StopTimer load={load} stop={stop} />}

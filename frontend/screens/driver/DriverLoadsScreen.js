@@ -11,7 +11,7 @@ import { SectionLabel } from "../../components/Text";
 import { useDriverLoads } from "../../hooks/useDriverLoads";
 import { primerStore } from "../../stores/primerStore";
 import { ActiveLoadCard, UpcomingLoadCard } from "./LoadCards";
-import { PaperworkBanner } from "./PaperworkBanner";
+import { PaperworkBanners } from "./PaperworkBanners";
 import { TrackingBanner, TrackingPill } from "./TrackingStatus";
 
 const dueAt = load => toMs(currentStop(load).appointmentAt ?? load.createdAt);
@@ -38,8 +38,8 @@ function OpenLoads({ loads }) {
 				<ActiveLoadCard key={load.id} load={load} />
 			))}
 			{upcoming.length > 0 && <SectionLabel>Upcoming</SectionLabel>}
-			{upcoming.map(load => (
-				<UpcomingLoadCard key={load.id} load={load} />
+			{upcoming.map((load, index) => (
+				<UpcomingLoadCard key={load.id} load={load} isNext={index === 0} />
 			))}
 		</>
 	);
@@ -57,9 +57,7 @@ export function DriverLoadsScreen({ navigation }) {
 			<TrackingBanner />
 			<RefusedPermissions />
 			{query.data && <SyncBanner />}
-			{query.data?.map(load => (
-				<PaperworkBanner key={load.id} load={load} />
-			))}
+			{query.data && <PaperworkBanners loads={query.data} />}
 			<Loaded query={query}>{loads => <OpenLoads loads={loads} />}</Loaded>
 		</Screen>
 	);

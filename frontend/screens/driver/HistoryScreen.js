@@ -8,6 +8,7 @@ import { Screen } from "../../components/Screen";
 import { StatTile, StatTiles } from "../../components/StatTile";
 import { SectionLabel, Text } from "../../components/Text";
 import { useApi, usePages } from "../../hooks/useApi";
+import { useDriverLoads } from "../../hooks/useDriverLoads";
 import { useLoadChanges } from "../../hooks/useLoadChanges";
 
 const EMPTY = {
@@ -62,10 +63,12 @@ export function HistoryScreen({ navigation }) {
 	const totals = useApi("/me/totals");
 	const refetch = () => Promise.all([loads.refetch(), totals.refetch()]);
 	useLoadChanges(refetch);
+	const storedLoads = useDriverLoads().data?.filter(load => load.status === "completed");
+	const offlineLoads = loads.error && storedLoads?.length ? storedLoads.reverse() : undefined;
 	return (
 		<Screen fixed narrow title="History">
 			<RecordList
-				query={{ ...loads, refetch }}
+				query={{ ...loads, data: loads.data ?? offlineLoads, refetch }}
 				header={totals.data && <Totals totals={totals.data} />}
 				renderCard={renderCard}
 				empty={EMPTY}

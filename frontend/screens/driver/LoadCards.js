@@ -22,40 +22,46 @@ const Plan = ({ stop, place }) => (
 	</>
 );
 
-export function ActiveLoadCard({ load }) {
+/** A card whose `children` open the load. `hasActions` adds the current stop's advice and next step. */
+function LoadCard({ load, hasActions, children }) {
 	const navigation = useNavigation();
 	const stop = currentStop(load);
 	const needsTap = useNeedsTap(stop);
 	return (
 		<Card>
 			<Tappable onPress={() => navigation.navigate("Load", { loadId: load.id })}>
-				<Stack>
-					<StopHeading stop={stop} tone="blue" detail={dotted(load.reference, STOP_TYPE_LABELS[stop.type])}>
-						<StatusPill status={isOnSite(stop) ? stop.status : load.status} />
-					</StopHeading>
-					{isOnSite(stop) ? (
-						<StopTimer load={load} stop={stop} />
-					) : (
-						<Plan stop={stop} place={placeLabel(stop.facility)} />
-					)}
-				</Stack>
+				<Stack>{children}</Stack>
 			</Tappable>
-			<StopAdvice stop={stop} />
-			{needsTap && <NextAction load={load} stop={stop} />}
+			{hasActions && <StopAdvice stop={stop} />}
+			{hasActions && needsTap && <NextAction load={load} stop={stop} />}
 		</Card>
 	);
 }
 
-export function UpcomingLoadCard({ load }) {
-	const navigation = useNavigation();
+export function ActiveLoadCard({ load }) {
+	const stop = currentStop(load);
+	return (
+		<LoadCard hasActions load={load}>
+			<StopHeading stop={stop} tone="blue" detail={dotted(load.reference, STOP_TYPE_LABELS[stop.type])}>
+				<StatusPill status={isOnSite(stop) ? stop.status : load.status} />
+			</StopHeading>
+			{isOnSite(stop) ? (
+				<StopTimer load={load} stop={stop} />
+			) : (
+				<Plan stop={stop} place={placeLabel(stop.facility)} />
+			)}
+		</LoadCard>
+	);
+}
+
+export function UpcomingLoadCard({ load, isNext }) {
 	const [stop] = load.stops;
 	return (
-		<Card onPress={() => navigation.navigate("Load", { loadId: load.id })}>
+		<LoadCard hasActions={isNext} load={load}>
 			<StopHeading stop={stop} detail={dotted(load.reference, formatCount(load.stops.length, "stop"))}>
 				<StatusPill status={load.status} />
 			</StopHeading>
 			<Plan stop={stop} place={laneLabel(load)} />
-			<StopAdvice stop={stop} />
-		</Card>
+		</LoadCard>
 	);
 }

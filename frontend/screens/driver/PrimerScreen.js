@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { ItemRow } from "../../components/ItemRow";
@@ -21,19 +21,24 @@ const IN_A_BROWSER =
 export function PrimerScreen({ navigation }) {
 	const [answers, setAnswers] = useState(null);
 
-	function finish() {
-		primerStore.update({ seen: true });
+	// Going back also counts as declining, or Loads would open the primer again.
+	useEffect(
+		() => navigation.addListener("beforeRemove", () => primerStore.update({ seen: true })),
+		[navigation],
+	);
+
+	function closePrimer() {
 		wakeDriver();
 		if (navigation.isFocused()) navigation.popTo("Home", { screen: "Loads" });
 	}
 
-	async function askInTurn() {
+	async function requestPermissions() {
 		const given = {};
 		for (const { key, needs, request } of permissions()) {
 			setAnswers({ ...given });
 			given[key] = (!needs || given[needs]) && (await request().catch(() => false));
 		}
-		finish();
+		closePrimer();
 	}
 
 	return (
@@ -42,8 +47,8 @@ export function PrimerScreen({ navigation }) {
 			title="Let stops record themselves"
 			footer={
 				<>
-					<Button big kind="primary" label="Continue" busy={Boolean(answers)} onPress={askInTurn} />
-					<Button kind="link" label="Not now" onPress={finish} />
+					<Button big kind="primary" label="Continue" busy={Boolean(answers)} onPress={requestPermissions} />
+					<Button kind="link" label="Not now" onPress={closePrimer} />
 				</>
 			}
 		>

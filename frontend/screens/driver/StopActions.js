@@ -12,12 +12,10 @@ import { takeStep } from "../../services/driver/takeStep";
 // The next step takes the same place on the screen, where the second half of a double tap would land.
 const DOUBLE_TAP_MS = 700;
 
-const CANT_BE_UNDONE = "This records the time now, marked as manual. It can't be undone.";
-
 const STEPS = {
 	arrive: {
 		label: "I've arrived",
-		question: { title: "Record your arrival?", message: CANT_BE_UNDONE, yes: "Record arrival" },
+		question: { title: "Record your arrival?", yes: "Record arrival" },
 	},
 	checkIn: { label: "Check In" },
 	atDoor: { label: "At Door" },
@@ -25,69 +23,70 @@ const STEPS = {
 	backOnSite: { label: "Back on site" },
 	depart: {
 		label: "Mark Departed",
-		question: { title: "Record your departure?", message: CANT_BE_UNDONE, yes: "Record departure" },
+		question: { title: "Record your departure?", yes: "Record departure" },
 	},
 };
 
 const NEXT_STEP = { pending: "arrive", arrived: "checkIn", checkedIn: "atDoor" };
 
-/** `[resting, rest]`: whether buttons ignore taps for the moment, and a way to start that moment. */
-function useRest() {
-	const [resting, setResting] = useState(false);
+/** `[isLocked, lock]`: buttons are disabled for DOUBLE_TAP_MS after `lock()`. */
+function useTapLock() {
+	const [isLocked, setIsLocked] = useState(false);
 	useEffect(() => {
-		if (!resting) return;
-		const timer = setTimeout(() => setResting(false), DOUBLE_TAP_MS);
+		if (!isLocked) return;
+		const timer = setTimeout(() => setIsLocked(false), DOUBLE_TAP_MS);
 		return () => clearTimeout(timer);
-	}, [resting]);
-	return [resting, () => setResting(true)];
+	}, [isLocked]);
+	return [isLocked, () => setIsLocked(true)];
 }
 
 function StepButton({ stop, step, onTaken, ...button }) {
 	const confirm = useConfirm();
 	const toast = useToast();
 	const { label, question } = STEPS[step];
+	const message = `This records the time now at ${stop.facility.name}, marked as manual. It can't be undone.`;
 
-	async function press() {
-		if (question && !(await confirm(question))) return;
+	async function handlePress() {
+		if (question && !(await confirm({ ...question, message }))) return;
 		onTaken?.();
 		await takeStep(stop.id, step).catch(() =>
 			toast("This phone could not save the step. Free some storage.", "red"),
 		);
 	}
 
-	return <Button label={label} onPress={press} {...button} />;
+	return <Button label={label} onPress={handlePress} {...button} />;
 }
 
-/** The one big button: the stop's next step, and then its paperwork. */
-export function NextAction({ load, stop }) {
+/** The one big button: the stop's next step, then its paperwork, then the departure unless `hidesDeparture`. */
+export function NextAction({ load, stop, hidesDeparture }) {
 	const navigation = useNavigation();
-	const documents = useDocuments(load);
-	const [resting, rest] = useRest();
+	const hasDocument = hasRequiredDocument(stop, useDocuments(load));
+	const [isLocked, lock] = useTapLock();
 	const step = NEXT_STEP[stop.status];
 	if (step)
-		return <StepButton big kind="primary" stop={stop} step={step} disabled={resting} onTaken={rest} />;
-	const done = hasRequiredDocument(stop, documents);
+		return <StepButton big kind="primary" stop={stop} step={step} disabled={isLocked} onTaken={lock} />;
+	if (hasDocument && !hidesDeparture) return <StepButton big stop={stop} step="depart" disabled={isLocked} />;
 	return (
 		<Button
 			big
-			kind={done ? "plain" : "primary"}
+			kind={hasDocument ? "plain" : "primary"}
 			icon="camera"
-			disabled={resting}
-			label={done ? "Add another photo" : `Add ${requiredDocumentType(stop)} photo`}
+			disabled={isLocked}
+			label={hasDocument ? "Add another photo" : `Add ${requiredDocumentType(stop)} photo`}
 			onPress={() => navigation.navigate("AddDocument", { loadId: load.id, stopId: stop.id })}
 		/>
 	);
 }
 
 export function StopActions({ load, stop }) {
-	const [resting, rest] = useRest();
+	const [isLocked, lock] = useTapLock();
 	const waitStep = stop.offSiteAt ? "backOnSite" : "waitOffSite";
 	return (
 		<>
-			<NextAction load={load} stop={stop} />
+			<NextAction hidesDeparture load={load} stop={stop} />
 			{isOnSite(stop) && (
 				<Row wrap>
-					<StepButton grow stop={stop} step={waitStep} disabled={resting} onTaken={rest} />
+					<StepButton grow stop={stop} step={waitStep} disabled={isLocked} onTaken={lock} />
 					<StepButton grow stop={stop} step="depart" />
 				</Row>
 			)}

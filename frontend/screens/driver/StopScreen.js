@@ -56,7 +56,7 @@ function StopDetail({ load, stopId, onRefresh }) {
 						<ItemRow
 							icon="calendar-outline"
 							title={appointmentLabel(stop)}
-							detail="The clock starts when you arrive."
+							detail="Your time on site shows here once you arrive."
 						/>
 						<UsualWait facilityId={stop.facilityId} />
 					</>

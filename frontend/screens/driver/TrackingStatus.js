@@ -10,8 +10,8 @@ import { wakeDriver } from "../../services/driver/wakeDriver";
 const PILL_TONES = { on: "green", browser: "blue" };
 
 const ADVICE = {
-	denied: "Location is not allowed, so stops won't record themselves. Allow it in Settings.",
-	servicesOff: "Location is turned off, so stops won't record themselves. Turn it on in Settings.",
+	denied: "Location is not allowed, so stops won't record themselves.",
+	servicesOff: "Location is turned off, so stops won't record themselves.",
 	approximate: "Approximate location can't find a dock. Turn on precise location in Settings.",
 	foregroundOnly:
 		"Stops record themselves only while the app is open. Allow location all the time in Settings.",

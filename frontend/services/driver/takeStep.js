@@ -8,6 +8,9 @@ import { beforeNextSync, syncDriver } from "./sync";
 
 const CARRIES_EVIDENCE = ["arrive", "depart"];
 
+/** Lets the screen show a step before it is sent. If the app is suspended first, its next wake-up sends it. */
+export const RENDER_DELAY_MS = 100;
+
 async function queueTap(stopId, kind) {
 	// A tap shows that the truck has stopped, so an arrival that was held back stands.
 	const arrival = (await trackStore.read()).held.find(step => step.stopId === stopId);
@@ -28,6 +31,5 @@ export async function takeStep(stopId, kind) {
 	const queued = queueTap(stopId, kind);
 	if (reading) beforeNextSync(async () => addEvidence(await queued, await reading)).catch(console.warn);
 	await queued;
-	runDuties();
-	syncDriver();
+	setTimeout(() => Promise.all([runDuties(), syncDriver()]), RENDER_DELAY_MS);
 }

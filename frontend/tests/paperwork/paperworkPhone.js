@@ -38,7 +38,7 @@ function createFakeModules(phone) {
 }
 
 /** Loads the app's real photo, push and queue code afresh, as a new process does. */
-function launch(phone) {
+function launchApp(phone) {
 	jest.resetModules();
 	for (const [name, fake] of Object.entries(createFakeModules(phone))) jest.doMock(name, () => fake);
 	phone.notifications.setAppOpen(true);
@@ -51,8 +51,10 @@ function launch(phone) {
 	require("../../services/uploads/setUpUploads").setUpUploads();
 	require("../../services/notifications/setUpNotifications").setUpNotifications();
 
+	const { currentLoads } = require("../../services/driver/currentLoads");
 	const { queueStep } = require("../../services/driver/outbox");
 	const { syncDriver } = require("../../services/driver/sync");
+	const { recordSteps } = require("../../services/tracking/recordSteps");
 	const { pickPhoto } = require("../../services/uploads/photoQueue");
 	const { retryPhoto } = require("../../services/uploads/sendPhotos");
 	const { sessionStore } = require("../../stores/sessionStore");
@@ -70,6 +72,8 @@ function launch(phone) {
 		signOut: () => sessionStore.reset().then(sync),
 		step: (stop, kind, fields) =>
 			queueStep({ stopId: stop.id, kind, source: "manual", ...fields }).then(sync),
+		getLoads: currentLoads,
+		trackFixes: fixes => recordSteps(fixes).then(sync),
 		addBol: load => pickPhoto("camera", { load, stop: load.stops[0], type: "BOL" }).then(sync),
 		retry: ({ id }) => settled(retryPhoto(id)),
 		unsent: ({ id }) =>
@@ -93,7 +97,7 @@ export function paperworkPhone() {
 		nextPhoto: { format: "heic", width: 4032, height: 3024 },
 		unreleased: 0,
 		newId: randomUUID,
-		launch: () => launch(phone),
+		launch: () => launchApp(phone),
 		settle: settled,
 		closeApp: () => phone.notifications.setAppOpen(false),
 		wakeApp: () => Promise.all([...phone.tasks.registered].map(name => phone.tasks.defined.get(name)({}))),

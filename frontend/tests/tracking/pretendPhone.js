@@ -68,9 +68,16 @@ export function pretendPhone(options) {
 			return phone;
 		},
 
+		async tap(stopId, kind) {
+			const app = running();
+			app.takeStep(stopId, kind);
+			await settle();
+			jest.advanceTimersByTime(app.RENDER_DELAY_MS);
+			await settle();
+		},
+
 		open: settled(() => running().wakeDriver()),
 		poll: settled(() => running().lookAround()),
-		tap: settled((stopId, kind) => running().takeStep(stopId, kind)),
 		enter: settled((stopId = "first") => hand("regions", fenceEvent(stopId, true))),
 		exit: settled((stopId = "first", state) => hand("regions", fenceEvent(stopId, false, state))),
 		fenceError: settled(() => hand("regions", undefined, { message: "Geofence service is not available" })),
