@@ -2,8 +2,9 @@ const QUOTED_LENGTH = 60;
 
 /** Why one row can't go in. It is no Error, since a file may have 20,000 and none needs a stack. */
 export class RowFault {
-	constructor(row, message) {
-		Object.assign(this, { row, message });
+	/** `pendingChoice` is "answer" or "terms" if a choice in the preview, and no edit of the file, clears the fault. */
+	constructor(row, message, pendingChoice) {
+		Object.assign(this, { row, message, pendingChoice });
 	}
 }
 

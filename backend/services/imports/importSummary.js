@@ -1,9 +1,9 @@
 import { customersOf, facilitiesOf } from "./loadImport.js";
-import { NO_TERMS } from "./planLoad.js";
 import { isAccepted, needsSaving, outcomeOf, rejectedRows } from "./records.js";
 
 const PREVIEWED = 50;
 const QUESTIONS_SHOWN = 20;
+const FAULTS_SHOWN = 10;
 
 function getWarning({ input: { stops = [] }, values, isRebooked }) {
 	if (values?.isFinished)
@@ -52,6 +52,7 @@ function preview(kind, records) {
 export function summarizeImport({ kind, records, questions, sheet, columns, missing, policy }) {
 	const count = outcome => records.filter(record => outcomeOf(record) === outcome).length;
 	const saved = records.filter(needsSaving);
+	const faults = records.map(record => record.fault).filter(fault => fault && !fault.pendingChoice);
 	const accepted = records.filter(isAccepted);
 	const facilities = kind === "loads" ? facilitiesOf(accepted) : accepted.map(record => record.input);
 	const open = questions.all.filter(question => !question.answer);
@@ -65,12 +66,14 @@ export function summarizeImport({ kind, records, questions, sheet, columns, miss
 		unchanged: count("unchanged"),
 		refused: count("refused"),
 		rejected: rejectedRows(records),
+		pending: count("refused") - faults.length,
+		faults: faults.slice(0, FAULTS_SHOWN).map(({ row, message }) => ({ row, message })),
 		pinsToPlace: facilities.filter(facility => facility?.approximate).length,
 		...(kind === "loads" && {
 			newFacilities: facilitiesOf(saved).filter(facility => facility.isNew).length,
 			newCustomers: customersOf(saved).filter(customer => customer.isNew).length,
 			policy,
-			needsTerms: records.some(record => record.fault?.message === NO_TERMS),
+			needsTerms: records.some(record => record.fault?.pendingChoice === "terms"),
 		}),
 		sheet,
 		columns,

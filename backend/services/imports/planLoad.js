@@ -7,7 +7,7 @@ import { facilityInput } from "./matching/newFacilities.js";
 import { RowFault } from "./RowFault.js";
 import { validateRow } from "./validateRow.js";
 
-export const NO_TERMS =
+const NO_TERMS =
 	"Detention rate: the file and the customer give none. Choose the terms (a policy) for this import.";
 
 /** A load keeps its terms unless the import names others, so that the same file twice changes nothing. */
@@ -59,7 +59,7 @@ export function planLoad(load, policies) {
 		...(customer && { customerId: customer.id }),
 		...given(Object.keys(billingBody.shape)),
 	};
-	if (plan.policy.ratePerHourCents === undefined) throw new RowFault(rows[0], NO_TERMS);
+	if (plan.policy.ratePerHourCents === undefined) throw new RowFault(rows[0], NO_TERMS, "terms");
 
 	const input = validateRow(loadBody, plan, rows[0], cells);
 	return { input, changes: stored ? changesTo(stored, input) : undefined };

@@ -1,7 +1,6 @@
 import { formatCount } from "@docktally/rules/format";
 import { IMPORT_MAX } from "@docktally/rules/importFields";
 import { useMutation } from "@tanstack/react-query";
-import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Banner } from "../../components/Banner";
 import { Button } from "../../components/Button";
@@ -25,9 +24,8 @@ async function openFile(pasted) {
 	return file && { ...file, chosenAt: Date.now() };
 }
 
-export function ChooseFile({ kind, onChosen }) {
+export function ChooseFile({ kind, pasted, onPaste, onChosen }) {
 	const { title, needs } = IMPORT_KINDS[kind];
-	const [pasted, setPasted] = useState("");
 	const { mutate: open, error } = useMutation({
 		mutationFn: openFile,
 		onSuccess: file => file && onChosen(file),
@@ -52,7 +50,7 @@ export function ChooseFile({ kind, onChosen }) {
 						autoCapitalize="none"
 						autoCorrect={false}
 						value={pasted}
-						onChangeText={setPasted}
+						onChangeText={onPaste}
 						style={styles.pasted}
 					/>
 				</Field>

@@ -13,7 +13,9 @@ import { Field } from "../../components/forms/Field";
 import { Sheet } from "../../components/Sheet";
 import { Text } from "../../components/Text";
 
-const USUAL_SLOTS = ["", "pickup", "delivery", "pickup2", "delivery2"];
+const WHOLE_LOAD = "load";
+const SUBJECT_LABELS = { [WHOLE_LOAD]: "The whole load", "": "The row's only stop" };
+const USUAL_SUBJECTS = [WHOLE_LOAD, "", "pickup", "delivery", "pickup2", "delivery2"];
 
 const slotOf = column => splitField(column.field ?? "").slot;
 
@@ -24,25 +26,20 @@ const Choices = props => (
 );
 
 function LoadChoices({ column, columns, onChoose }) {
-	const [slot, setSlot] = useState(slotOf(column) || (columns.map(slotOf).find(Boolean) ?? ""));
-	const slots = [...new Set([...USUAL_SLOTS, ...columns.map(slotOf)])].map(value => ({
+	const isStopColumn = column.field && !(column.field in LOAD_FIELDS);
+	const [subject, setSubject] = useState(isStopColumn ? slotOf(column) : WHOLE_LOAD);
+	const subjects = [...new Set([...USUAL_SUBJECTS, ...columns.map(slotOf)])].map(value => ({
 		value,
-		label: value ? slotLabel(value) : "The row's only stop",
+		label: SUBJECT_LABELS[value] ?? slotLabel(value),
 	}));
-	const stopFields = optionsOf(STOP_FIELDS).map(({ value, label }) => ({
-		value: joinField(slot, value),
-		label,
-	}));
+	const fields =
+		subject === WHOLE_LOAD
+			? optionsOf(LOAD_FIELDS)
+			: optionsOf(STOP_FIELDS).map(({ value, label }) => ({ value: joinField(subject, value), label }));
 	return (
 		<>
-			<Choices
-				label="About the load"
-				options={optionsOf(LOAD_FIELDS)}
-				value={column.field}
-				onChange={onChoose}
-			/>
-			<Choices label="Or about a stop. Which one?" options={slots} value={slot} onChange={setSlot} />
-			<Choices label="About that stop" options={stopFields} value={column.field} onChange={onChoose} />
+			<Choices label="It is about" options={subjects} value={subject} onChange={setSubject} />
+			<Choices label="It holds" options={fields} value={column.field} onChange={onChoose} />
 		</>
 	);
 }

@@ -42,6 +42,11 @@ export function ImportBar({ kind, plan, checking, save, onSaved, onNeedTerms }) 
 	return (
 		<>
 			{busy && <Progress />}
+			{!busy && plan.pending > 0 && (
+				<Text variant="smallStrong" tone="amber">
+					{IMPORT_KINDS[kind].count(plan.pending)} will stay out unless you answer the questions.
+				</Text>
+			)}
 			<Button
 				kind="primary"
 				label={count ? `Import ${IMPORT_KINDS[kind].count(count)}` : "Nothing to import"}

@@ -1,21 +1,15 @@
 import { dotted } from "@docktally/rules/format";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
-import { Banner } from "../../components/Banner";
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
-import { Columns } from "../../components/Layout";
 import { Loaded } from "../../components/Loaded";
 import { Screen } from "../../components/Screen";
-import { ColumnsCard } from "./ColumnsCard";
 import { ImportBar } from "./ImportBar";
-import { ImportCounts } from "./ImportCounts";
 import { IMPORT_KINDS } from "./importKinds";
+import { ImportPlan } from "./ImportPlan";
 import { importRequests } from "./importRequests";
-import { PreviewRows } from "./PreviewRows";
-import { QuestionsCard } from "./QuestionsCard";
-import { RefusedRows } from "./RefusedRows";
-import { TermsCard, TermsSheet } from "./Terms";
+import { TermsSheet } from "./Terms";
 
 /** What the file would do, asked of the server again after each choice. */
 export function ImportPreview({ kind, file, onSaved, onStartOver }) {
@@ -30,7 +24,8 @@ export function ImportPreview({ kind, file, onSaved, onStartOver }) {
 		staleTime: "static",
 		gcTime: 0,
 	});
-	const add = (name, more) => setChoices(before => ({ ...before, [name]: { ...before[name], ...more } }));
+	const mergeChoices = (name, more) =>
+		setChoices(before => ({ ...before, [name]: { ...before[name], ...more } }));
 	const editTerms = () => setEditingTerms(true);
 
 	const footer = query.data && (
@@ -45,33 +40,14 @@ export function ImportPreview({ kind, file, onSaved, onStartOver }) {
 	);
 
 	const renderPlan = plan => (
-		<Columns
-			aside={
-				<>
-					{kind === "loads" && <TermsCard policy={plan.policy} onEdit={editTerms} />}
-					<ColumnsCard kind={kind} plan={plan} onChange={mapping => add("mapping", mapping)} />
-				</>
-			}
-		>
-			{plan.missing ? (
-				<Banner tone="red" message={`${plan.missing} Choose it under Columns.`} />
-			) : (
-				<>
-					<ImportCounts result={plan} />
-					{plan.columns
-						.filter(column => column.overlooked)
-						.map(({ heading, overlooked }) => (
-							<Banner
-								key={heading}
-								message={`“${heading}” seems to hold ${overlooked}, but is not used. Check it under Columns.`}
-							/>
-						))}
-					<QuestionsCard plan={plan} onAnswer={answers => add("answers", answers)} />
-					<RefusedRows rejected={plan.rejected} download={() => requests.downloadRefused(choices)} />
-					<PreviewRows kind={kind} plan={plan} />
-				</>
-			)}
-		</Columns>
+		<ImportPlan
+			kind={kind}
+			plan={plan}
+			onAnswer={answers => mergeChoices("answers", answers)}
+			onMap={mapping => mergeChoices("mapping", mapping)}
+			onEditTerms={editTerms}
+			downloadRefused={() => requests.downloadRefused(choices)}
+		/>
 	);
 
 	return (

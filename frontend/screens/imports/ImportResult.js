@@ -60,7 +60,9 @@ export function ImportResult({ kind, file, choices, result, onStartOver }) {
 					)}
 				</Card>
 			)}
-			<RefusedRows rejected={rejected} download={() => importRequests(kind, file).downloadRefused(choices)} />
+			{rejected.length > 0 && (
+				<RefusedRows faults={rejected} download={() => importRequests(kind, file).downloadRefused(choices)} />
+			)}
 		</Screen>
 	);
 }

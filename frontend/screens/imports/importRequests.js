@@ -1,7 +1,7 @@
 import { MINUTE } from "@docktally/rules/units";
 import { api } from "../../services/api";
 
-const PATIENTLY = { timeout: 10 * MINUTE };
+const LONG_TIMEOUT = { timeout: 10 * MINUTE };
 
 function formOf(file, fields) {
 	const form = new FormData();
@@ -13,10 +13,11 @@ function formOf(file, fields) {
 /** The calls about one file. Each takes the dispatcher's choices so far: `{mapping?, answers?, policy?}`. */
 export const importRequests = (kind, file) => ({
 	preview: (choices, signal) =>
-		api.post(`/imports/${kind}`, formOf(file, { ...choices, dryRun: true }), { ...PATIENTLY, signal }),
-	save: choices => api.post(`/imports/${kind}`, formOf(file, choices), PATIENTLY),
+		api.post(`/imports/${kind}`, formOf(file, { ...choices, dryRun: true }), { ...LONG_TIMEOUT, signal }),
+	save: choices => api.post(`/imports/${kind}`, formOf(file, choices), LONG_TIMEOUT),
 	downloadRefused: choices =>
 		api.download(`/imports/${kind}/refused`, `refused-${kind}.csv`, {
+			...LONG_TIMEOUT,
 			method: "post",
 			data: formOf(file, choices),
 		}),

@@ -34,7 +34,7 @@ export class Questions {
 			if (mayBeNew) options.push({ value: NEW, label: "No, add it" });
 			this.#asked.set(key, { key, kind: among.kind, row: cell.row, prompt, options, answer, once });
 		}
-		if (!answer) throw new RowFault(cell.row, `${cell.heading}: ${prompt}`);
+		if (!answer) throw new RowFault(cell.row, `${cell.heading}: ${prompt}`, "answer");
 		return chosen ?? null;
 	}
 

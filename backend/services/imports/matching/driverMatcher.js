@@ -25,7 +25,7 @@ export async function driverMatcher(scope, questions) {
 		alike.add(wordsOf(driver.name, driver.email), driver);
 	}
 
-	return function match({ values, cells: { driver: cell }, stored }) {
+	return function match({ values, cells: { driver: cell }, stops, stored }) {
 		const { reference, driverEmail = "" } = values;
 		const driverName = [values.driverName, values.driverSurname].join(" ").trim();
 		const email = `${driverEmail} ${driverName}`
@@ -34,10 +34,11 @@ export async function driverMatcher(scope, questions) {
 			.find(word => word.includes("@"));
 		const written = email ?? (driverName || driverEmail);
 		if (NOBODY.test(written)) {
-			const prompt = `Load ${reference} has no driver. Who drives it?`;
+			const lane = [stops[0], stops.at(-1)].map(stop => stop?.facility.name).join(" to ");
+			const prompt = `Load ${reference}${stops.length > 1 ? `, ${lane},` : ""} has no driver. Who drives it?`;
 			return (
 				among.byId.get(stored?.driverId) ??
-				questions.ask(among, { subject: `load ${reference}`, cell, prompt, candidates: [], once: true })
+				questions.ask(among, { subject: `load ${reference}`, cell, prompt, candidates: drivers, once: true })
 			);
 		}
 
