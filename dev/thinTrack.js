@@ -8,7 +8,7 @@ export function thinTrack(track, { stop, fence }, lateMs) {
 	const fixes = track.filter(isUsable);
 	if (!fixes.length) return [];
 	// The recorder fell silent while parked, where a phone that is asked would answer with the same place.
-	const fixAt = at => ({ ...fixes.findLast(fix => fix.at <= at), at });
+	const fixAt = at => ({ ...fixes.findLast(fix => fix.at <= at), at, speedMps: null });
 	const isInside = fix => metersBetween(fix, fence) <= fence.radiusM;
 	const cues = fixes
 		.filter((fix, index) => index > 0 && isInside(fix) !== isInside(fixes[index - 1]))

@@ -25,6 +25,18 @@ test("driving past three times records nothing", () => {
 	assert.deepEqual(tracked(fixesAlong(waypoints, { everyS: 2 })), []);
 });
 
+test("a red light and a second pass around the block record nothing", () => {
+	const waypoints = {
+		"07:59": -900,
+		"08:00": -200,
+		"08:01": -200,
+		"08:02": 500,
+		"08:03": 100,
+		"08:10": -5000,
+	};
+	assert.deepEqual(tracked(drive(waypoints)), []);
+});
+
 test("the shortest possible drive to a distant first fix is not billed", () => {
 	const steps = tracked([parkedUntil("10:00"), drive({ "10:20": 27_300, "10:23": 31_000 })]);
 	assert.deepEqual(steps, [ARRIVED, "dock depart 10:10:00 estimated"]);

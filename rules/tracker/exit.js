@@ -27,8 +27,9 @@ export function isFalseExit(visit, fix) {
 	if (!couldReach(exit.last, fix)) return true;
 	if (entry.estimated) return false;
 	const isRoundTrip = startsWithJump(visit) && isStationary(exit) && isSamePosition(stay.last, fix);
-	const isLoneFixInSilence = exit.fixCount === 1 && fix.at - stay.last.at >= SILENT_STAY.minMs;
-	return isUnprovenExit(visit) || (isRoundTrip && (hasHalted(stay) || isLoneFixInSilence));
+	if (isRoundTrip && hasHalted(stay)) return true;
+	const spansSilence = fix.at - stay.last.at >= SILENT_STAY.minMs;
+	return spansSilence && (isUnprovenExit(visit) || (isRoundTrip && exit.fixCount === 1));
 }
 
 /** Whether the entry stands after a real exit that ends at `fix`, as for a truck that circles the block. */

@@ -3,6 +3,7 @@ import { sessionStore } from "../../stores/sessionStore";
 import { device } from "../device";
 import { addDuty } from "../driver/duties";
 import { syncDriver } from "../driver/sync";
+import { reportStatus } from "../tracking/reportStatus";
 import { sendPhotos } from "../uploads/sendPhotos";
 import { announceNews } from "./announceNews";
 import { fromMessage, notifyOnce } from "./notifyOnce";
@@ -37,6 +38,6 @@ export function setUpNotifications() {
 	openTappedLoads();
 
 	// The spare way in which a closed app hears of a load, and sends what it holds.
-	device.backgroundRefresh.onWake(() => syncDriver().then(sendPhotos));
+	device.backgroundRefresh.onWake(() => syncDriver().then(() => Promise.all([reportStatus(), sendPhotos()])));
 	addDuty(oneAtATime(async () => device.backgroundRefresh.setEnabled(await isDriving())));
 }

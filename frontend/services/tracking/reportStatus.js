@@ -6,6 +6,7 @@ import { SYNC_TIMEOUT_MS } from "../driver/outbox";
 
 const inTurn = pLimit(1);
 let reported = {};
+let lastReport;
 
 async function report() {
 	const { user, token } = await sessionStore.read();
@@ -17,5 +18,6 @@ async function report() {
 
 /** Tells the server whether this phone can track. With no signal, the next sync tries again. */
 export function reportStatus() {
-	if (!inTurn.pendingCount) inTurn(report).catch(() => {});
+	if (!inTurn.pendingCount) lastReport = inTurn(report).catch(() => {});
+	return lastReport;
 }

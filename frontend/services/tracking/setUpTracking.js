@@ -22,6 +22,7 @@ async function handleLocationTask({ error, fixes = [], cues = [] }) {
 
 export function setUpTracking() {
 	device.location.onWake(handleLocationTask);
-	addDuty(() => follow().then(reportStatus));
+	// The report needs the network, so the duty does not wait for it.
+	addDuty(() => follow().then(() => void reportStatus()));
 	trackingStore.subscribe((now, before) => now.status !== before.status && reportStatus());
 }
