@@ -88,6 +88,11 @@ test("windows, zones and dates with no time", async () => {
 	assert.equal(await appointmentOf({ "Appointment (UTC)": "3/12/2027 8:00" }), "2027-03-12T08:00");
 });
 
+test("an arrival time beside an appointment does not replace it", async () => {
+	const cells = { "Arrival time": "3/12/2027 7:41", Appointment: "3/12/2027 8:00" };
+	assert.equal(await appointmentOf(cells), "2027-03-12T14:00");
+});
+
 test("what is ambiguous or impossible is refused with its column and cause", async () => {
 	const refusals = [
 		[{ Appointment: "2/30/2027 8:00" }, /^Appointment: “2\/30\/2027 8:00” is not a date/],

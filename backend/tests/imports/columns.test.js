@@ -113,7 +113,8 @@ const LOAD_LAYOUTS = {
 		Load | 1 | reference
 		Pickup | Tulsa OK | pickup.city
 		Target Ship (Early) | 3/12/2027 8:00 | pickup.date
-		Drop | Dayton OH | delivery.city`,
+		lane_to | Dayton OH | delivery.city
+		detention_after_hours | 2 | freeHours`,
 	"rows pasted with no headings": `
 		 | RF-1 | reference
 		 | maria@example.com | driverEmail

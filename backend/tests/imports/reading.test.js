@@ -114,6 +114,14 @@ test("stops follow their numbers, a merged reference and no repeated row", async
 	);
 });
 
+test("a row with only a further stop continues the load above it", async () => {
+	const [load] = await read("Load,Driver,Shipper,Consignee\nA,Maria,Elm,Oak\n,,,Ash\n,,Fir,");
+	assert.deepEqual(
+		load.stops.map(({ type, place }) => `${type} ${place.name}`),
+		["pickup Elm", "pickup Fir", "delivery Oak", "delivery Ash"],
+	);
+});
+
 test("any bytes or cells give records or a refusal", async () => {
 	const cell = fc.oneof(
 		fc.string({ unit: "binary" }),

@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { ProgressBar } from "react-native-paper";
 import { Button } from "../../components/Button";
 import { Stack } from "../../components/Layout";
 import { Text } from "../../components/Text";
@@ -19,13 +20,13 @@ function Progress() {
 			<Text variant="smallStrong" tone="muted">
 				{total ? `Saving: ${percent}%` : "Checking the file"}
 			</Text>
-			<View
-				role="progressbar"
-				aria-label="Import"
-				aria-valuenow={percent}
-				style={[styles.bar, { backgroundColor: line }]}
-			>
-				<View style={[styles.bar, { width: `${percent}%`, backgroundColor: button }]} />
+			<View>
+				<ProgressBar
+					aria-label="Import"
+					progress={percent / 100}
+					color={button}
+					style={[styles.bar, { backgroundColor: line }]}
+				/>
 			</View>
 		</Stack>
 	);

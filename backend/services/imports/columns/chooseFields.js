@@ -17,16 +17,17 @@ function samplesOf(rows, index) {
 	return samples;
 }
 
-/** Returns "addresses" or "appointments" if an unused column seems to hold them, and otherwise undefined. */
+/** Names what an unused column seems to hold, if the import would be wrong without it. */
 function detectOverlooked(importKind, { heading, samples }, fields) {
 	const [{ key, slot }, valueKind] = [readHeading(heading), commonKind(samples)];
 	const isUsed = (...names) =>
 		fields.some(field => names.some(name => (slot ? field === `${slot}.${name}` : field?.endsWith(name))));
 	if (["address", "town"].includes(valueKind) && !OTHER_MATTERS.test(key))
 		return importKind === "facilities" && isUsed("address") ? undefined : "addresses";
+	if (importKind !== "loads") return undefined;
+	if (/detention(?!$|dollars|minutes|total|amount)|freetime/.test(key)) return "detention terms";
 	const hasTimes = ["date", "time"].includes(valueKind) && samples.some(sample => sample.includes(":"));
-	const isNeeded = importKind === "loads" && !isUsed("date", "time");
-	return hasTimes && isNeeded && !EVENT_WORDS.test(key) ? "appointments" : undefined;
+	return hasTimes && !isUsed("time", valueKind) && !EVENT_WORDS.test(key) ? "appointments" : undefined;
 }
 
 function applyMapping(fields, headings, mapping) {

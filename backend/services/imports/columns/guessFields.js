@@ -1,11 +1,13 @@
 import { isImportField, joinField } from "@docktally/rules/importFields";
 import { loadCandidate, placeCandidates } from "./fieldCandidates.js";
+import { APPOINTMENT_WORDS } from "./headingWords.js";
 import { isKnownHeading, readHeading } from "./readHeading.js";
 import { commonKind } from "./valueKinds.js";
 
 const PLACING = ["name", "address", "city", "zip", "lat", "coordinates"];
 
 const likeliest = column => column.candidates[0].field;
+const isArrival = key => key.includes("arriv") && !APPOINTMENT_WORDS.test(key);
 const isPlacing = column => PLACING.includes(likeliest(column));
 
 /** "Name, Address, Name, Address": each time that a field comes round again, the next stop starts. */
@@ -64,11 +66,14 @@ export function guessFields(importKind, table) {
 	}
 
 	const slots = importKind === "loads" ? slotsOf(placeColumns) : placeColumns.map(() => "");
-	placeColumns.forEach(({ index, slot, candidates, kind }, at) => {
+	const slotsWithAppointment = slots.filter((_, index) => APPOINTMENT_WORDS.test(placeColumns[index].key));
+	placeColumns.forEach(({ index, key, slot, candidates, kind }, at) => {
 		if (slots[at] === undefined) return;
 		// A column that names its stop, and has values, comes before one that doesn't.
 		const handicap = (slot === slots[at] ? 0 : 4) + (kind === "blank" ? 4 : 0);
 		for (const { field, rank } of candidates) {
+			// Beside an appointment, "Arrival time" is when the truck came.
+			if (field === "time" && isArrival(key) && slotsWithAppointment.includes(slots[at])) continue;
 			const ownField = importKind === "facilities" && field === "savedName" ? "name" : field;
 			offers.push({ index, field: joinField(slots[at], ownField), rank: rank + handicap });
 		}

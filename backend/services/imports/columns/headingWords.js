@@ -5,15 +5,15 @@ const NO = "(number|num|nbr|no|id)";
 const LOAD = "(load|shipment|trip|route|order|pro|job|dispatch|tender|movement|booking|manifest)";
 const PAYER = "(customer|cust|broker|brokerage|billto|client)";
 const DRIVER = "(assigned|primary|main)?driver1?";
-const FREE = "(detention|det)?free(time)?";
+const FREE = "((detention|det)?free(time)?|detention(starts?)?after|alloweddwell)";
 const PER_HOUR = "(usd)?(per|an)?(hour|hr|h)(usd)?";
 const SITE =
 	"(facility|location|loc|site|stop|store|warehouse|whse|dc|plant|branch|place|terminal|depot|yard)";
 const PLANNED = "(scheduled?|sched|planned|plan|requested|target|expected)";
 const APPOINTMENT = `${PLANNED}?(appointment|appt|apt)`;
 const VISIT = `${PLANNED}?(appointment|appt|apt|arrival|arrive|stop|stoparrival)?(time)?(window|tw)?`;
-const START = "(start|begin|from|early|earliest|after|ready)";
-const END = "(end|to|until|late|latest|before)";
+const START = "(start|begin|from|early|earliest|after|ready|open)";
+const END = "(end|to|until|late|latest|before|close)";
 const ZONE = "(local|lt|utc|gmt|[ecmp][sd]?t)?";
 
 const compile = spellings =>
@@ -52,7 +52,7 @@ export const LOAD_HEADINGS = compile({
 
 export const PLACE_HEADINGS = compile({
 	name: [
-		`${SITE}name`,
+		`${SITE}{1,2}name`,
 		`name|facility|(company|business|restaurant|account|customer|primary)name|dba`,
 		`${SITE}|company|business|title|label|customer`,
 		`${SITE}code|brand`,
@@ -98,9 +98,9 @@ export const PLACE_HEADINGS = compile({
 
 export const SIDE_WORDS = {
 	pickup:
-		/\b(pick ?up|pick|p ?u|pkup|origin|orig|shipper|ship ?from|(?<=target |planned |scheduled |requested )ship(?! to)|sender|loading|load at|load(?= city| state| zip| address| location)|^from)\b/g,
+		/\b(pick ?up|pick|p ?u|pkup|origin|orig|shipper|ship ?from|(?<=target |planned |scheduled |requested )ship(?! to)|sender|loading|load at|load(?= city| state| zip| address| location)|^(lane )?from|^o(?= city| st| zip))\b/g,
 	delivery:
-		/\b(delivery|deliver( to)?|del|dlv|dlvy|drop ?off|drop|destination|dest|consignee|cons|receiver|receiving|recipient|ship ?to|unloading|unload( at)?|^to)\b/g,
+		/\b(delivery|deliver( to)?|del|dlv|dlvy|drop ?off|drop|destination|dest|consignee|cons|receiver|receiving|recipient|ship ?to|unloading|unload( at)?|^(lane )?to|^d ?o(?= )|^d(?= city| st| zip))\b/g,
 };
 
 /** Columns about someone or something else, whatever their values look like. */

@@ -9,7 +9,7 @@ const ADVICE = "Save the file as “CSV UTF-8” or XLSX.";
 
 // What the accented letters of Mac Roman, MS-DOS and other code pages become under Windows-1252.
 const MOJIBAKE =
-	/[\uFFFD‚ƒ„†‡ˆ‰Š‹ŒŽ˜›œŸ¤¥]|[a-z][–—¡¢£][a-z]|[a-z][¡¢£À-Ö]|\w[a-z]’(?![stdn]\b|ll|[rv]e)[a-z]|[À-ÿ][¡-¿]|[À-ÿ]{3}|Õ[A-Z]?[a-z]/;
+	/[\uFFFD‚ƒ„†‡ˆ‰Š‹ŒŽ˜›œŸ¤¥]|[a-z][–—¡¢£][a-z]|[a-z][¡¢£À-Ö]|\w[a-z]’(?![stdn]\b|ll|[rv]e)[a-z]|[À-ÿ][¡-¿]|[À-ÿ]{3}|[A-Z][à-ÿ][A-Z]|Õ[A-Z]?[a-z]/;
 
 /** Returns `{text, isLegacyEncoding}`. Text that is not Unicode is read in Excel's US code page. */
 export function decodeText(bytes) {
