@@ -8,6 +8,7 @@ export const SHORT_FORMS = new Map(
 	trail=trl, parkway=pkwy, pky=pkwy, highway=hwy, freeway=fwy, expressway=expy, turnpike=tpke, route=rte,
 	rt=rte, bypass=byp, causeway=cswy, crossing=xing, alley=aly, cove=cv, point=pt, center=ctr, centre=ctr,
 	heights=hts, junction=jct, extension=ext, springs=spgs, creek=crk, ridge=rdg, valley=vly, interstate=i,
+	city=cty, village=vlg, township=twp, beach=bch, grove=grv, lake=lk, falls=fls,
 	suite=ste, apartment=apt, building=bldg, room=rm, first=1, second=2, third=3, fourth=4, fifth=5, sixth=6,
 	seventh=7, eighth=8, ninth=9, tenth=10, eleventh=11, twelfth=12`),
 );

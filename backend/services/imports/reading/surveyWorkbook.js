@@ -1,8 +1,7 @@
-import { on } from "node:events";
 import { basename } from "node:path/posix";
 import { Writable } from "node:stream";
 import { pipeline } from "node:stream/promises";
-import { callbackify, promisify } from "node:util";
+import { callbackify } from "node:util";
 import { IMPORT_MAX } from "@docktally/rules/importFields";
 import { Parser } from "saxen";
 import yauzl from "yauzl";
@@ -71,26 +70,23 @@ function createWorkbookHandlers({ tabs, fileNames, formats }) {
  * Returns `{formats, sheets}`, with the sheets in tab order. `sheet.styles[row][column]` is an index into `formats`.
  */
 export async function surveyWorkbook(bytes) {
-	const archive = await promisify(yauzl.fromBuffer)(bytes, { lazyEntries: true });
-	const entries = on(archive, "entry", { close: ["end"] });
+	const archive = await yauzl.fromBufferPromise(bytes);
 	const workbook = { tabs: [], fileNames: new Map(), formats: [] };
 	const sheetsByFileName = new Map();
 	let [byteCount, cellCount] = [0, 0];
-	archive.readEntry();
-	for await (const [entry] of entries) {
+	for await (const entry of archive.eachEntry()) {
 		// yauzl fails on an entry that is longer than it declares.
 		byteCount += entry.uncompressedSize;
 		if (byteCount > MAX_UNPACKED_BYTES) throw createSizeError();
 		if (/^xl\/(?!sharedStrings|\w+\/\w+\/).*\.xml(\.rels)?$/.test(entry.fileName)) {
 			const sheet = { styles: [], errors: new Set(), merges: [], width: 0, height: 0 };
-			const stream = await promisify(archive.openReadStream).call(archive, entry);
+			const stream = await archive.openReadStreamPromise(entry);
 			await scanXml(stream, { ...createWorkbookHandlers(workbook), ...createSheetHandlers(sheet) });
 			sheetsByFileName.set(basename(entry.fileName), sheet);
 			// read-excel-file pads each sheet out to its farthest cell.
 			cellCount += sheet.width * sheet.height;
 			if (cellCount > MAX_CELLS) throw createSizeError();
 		}
-		archive.readEntry();
 	}
 	const sheets = workbook.tabs.map(tab => {
 		const relationId = Object.entries(tab).find(([name]) => name.endsWith(":id"))?.[1];
