@@ -49,7 +49,7 @@ const EVENTS = {
 
 export const EVENT_KINDS = Object.keys(EVENTS);
 
-export const allowsEvent = (stop, kind) => EVENTS[kind].allowed(stop);
+const allowsEvent = (stop, kind) => EVENTS[kind].allowed(stop);
 
 /** When the step before this stop's next one happened, in epoch ms: -Infinity before a load's first. */
 export function previousStepAt(load, stopId) {

@@ -7,7 +7,7 @@ const DOWNLOAD_TIMEOUT_MS = 300_000;
 const UNREACHABLE = "Can't reach the server. Check your connection and try again.";
 
 /** `status` is missing where Docktally's server gave no answer. */
-export class ApiError extends Error {
+class ApiError extends Error {
 	constructor(status, body) {
 		// A proxy or a truck stop's sign-in page may answer too, but never in this shape.
 		const isOurs = typeof body?.message === "string";

@@ -3,8 +3,8 @@ import { errorOf, isDegraded, metersBetween, TOP_SPEED_MPS } from "./fixes.js";
 
 /** How far a stationary receiver's fixes drift between buildings and trailers. */
 export const DRIFT_M = 100;
-/** Above this speed a truck is on a road. */
-export const YARD_SPEED_MPS = 4;
+// Above this speed a truck is on a road.
+const YARD_SPEED_MPS = 4;
 
 // A burst of outliers is short in count or in duration, so a jump is confirmed by a run that exceeds both.
 const MOVING_RUN = { fixCount: 3, durationMs: 3 * MINUTE };
