@@ -50,6 +50,26 @@ export class ScopedTable {
 		);
 	}
 
+	/**
+	 * `bulkCreate` without model instances, which dominate the CPU time of a large import. Each row needs its `id`,
+	 * and an attribute that only some rows have is null in the others.
+	 */
+	async bulkWrite(rows, { updateOnDuplicate } = {}) {
+		if (!rows.length) return;
+		const attributes = this.#model.getAttributes();
+		const owned = rows.map(values => this.#owned(values));
+		const names = Object.keys(attributes).filter(name => owned.some(row => row[name] !== undefined));
+		const getColumn = name => attributes[name].field;
+		const records = owned.map(row => Object.fromEntries(names.map(name => [getColumn(name), row[name]])));
+		const [table, columns] = [this.#model.tableName, names.map(getColumn)];
+		const updates = updateOnDuplicate?.map(getColumn).map(column => `${column} = excluded.${column}`);
+		await this.#model.sequelize.query(
+			`INSERT INTO ${table} (${columns}) SELECT ${columns} FROM json_populate_recordset(NULL::${table}, $1)
+			${updates ? `ON CONFLICT (id) DO UPDATE SET ${updates}` : ""}`,
+			{ bind: [JSON.stringify(records)], transaction: this.#scope.openTransaction },
+		);
+	}
+
 	/** Resolves to the rows as they now are. */
 	async update(values, where) {
 		const [, rows] = await this.#model.update(values, this.#within({ where, returning: true }));

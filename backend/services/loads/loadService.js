@@ -21,8 +21,8 @@ export const createLoads = (scope, inputs) =>
 			revision: 1,
 			stops: withFacilities(input.stops, facilities).map(stop => ({ ...stop, id: randomUUID() })),
 		}));
-		await tx.loads.bulkCreate(loads);
-		await tx.stops.bulkCreate(loads.flatMap(load => stopRows(load.id, load.stops)));
+		await tx.loads.bulkWrite(loads);
+		await tx.stops.bulkWrite(loads.flatMap(load => stopRows(load.id, load.stops)));
 		await tellDrivers(tx, "assigned", loads);
 		announceLoads(tx, loads);
 		return loads.map(load => load.id);
@@ -71,7 +71,7 @@ export const editLoads = (scope, inputs) =>
 		const taken = reassigned.map(edit => edit.before);
 
 		await replaceStops(tx, revised);
-		await tx.loads.bulkCreate(afters(edits).map(editedRow), { updateOnDuplicate: EDITED });
+		await tx.loads.bulkWrite(afters(edits).map(editedRow), { updateOnDuplicate: EDITED });
 		await tellDrivers(tx, "changed", afters(changed));
 		await tellDrivers(tx, "assigned", afters(reassigned));
 		await tellDrivers(tx, "removed", taken);

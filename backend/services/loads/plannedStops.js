@@ -39,5 +39,5 @@ export async function replaceStops(tx, edits) {
 		await tx.stops.destroy({ id: dropped });
 	}
 	const rows = edits.flatMap(({ after }) => stopRows(after.id, after.stops));
-	await tx.stops.bulkCreate(rows, { updateOnDuplicate: ["seq", ...PLANNED] });
+	await tx.stops.bulkWrite(rows, { updateOnDuplicate: ["seq", ...PLANNED] });
 }
