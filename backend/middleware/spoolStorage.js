@@ -5,6 +5,7 @@ import { join } from "node:path";
 import { finished } from "node:stream";
 import { callbackify } from "node:util";
 import { logger } from "../config/logger.js";
+import { badInput } from "../errors.js";
 
 /**
  * A multer storage engine on a temporary file that is open until `res` ends. The file is unlinked before it is
@@ -17,9 +18,14 @@ export async function createSpoolStorage(res) {
 	await unlink(path);
 
 	async function readUpload() {
-		const { size } = await handle.stat();
-		const { buffer } = await handle.read(Buffer.alloc(size), { position: 0 });
-		return buffer;
+		try {
+			const { size } = await handle.stat();
+			const { buffer } = await handle.read(Buffer.alloc(size), { position: 0 });
+			return buffer;
+		} catch (error) {
+			// The handle is closed if the client disconnects while its request is queued.
+			throw error.code === "EBADF" ? badInput("The upload was interrupted.") : error;
+		}
 	}
 
 	async function writeUpload(req, file) {

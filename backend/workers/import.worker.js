@@ -3,6 +3,7 @@ import { once } from "node:events";
 import { Refusal } from "../errors.js";
 import { openGazetteer } from "../services/geocode/gazetteer.js";
 import { readImport } from "../services/imports/reading/readImport.js";
+import { ignoreStopSignals } from "./ignoreStopSignals.js";
 
 // A small file is processed sooner by the server, which has its connections and the gazetteer ready.
 const MAX_RETURNED_PLACES = 1000;
@@ -29,9 +30,7 @@ function serializeRefusal(error) {
 	return { refusal: { status: error.status, message: error.message, fields: error.fields } };
 }
 
-// A signal to the process group must not abort a request that the server is draining.
-for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => {});
-process.on("disconnect", () => process.exit());
+ignoreStopSignals();
 
 const [task] = await once(process, "message");
 process.send(await runTask(task).catch(serializeRefusal), () => process.exit());

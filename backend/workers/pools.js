@@ -1,29 +1,38 @@
 import { availableParallelism } from "node:os";
-import { Piscina } from "piscina";
+import { Tinypool } from "tinypool";
+import { logger } from "../config/logger.js";
+import { Refusal } from "../errors.js";
 
-// Two pools, so that a long PDF never makes anyone wait to sign in.
-const passwords = new Piscina({
-	minThreads: 0,
-	maxThreads: Math.ceil(availableParallelism() / 4),
-	idleTimeout: 20_000,
-});
-// An idle thread never collects the buffers of its last photos, so it ends soon.
-const heavyWork = new Piscina({
-	minThreads: 0,
+const IDLE_TIMEOUT_MS = 30_000;
+
+function createPool(workerFile, options) {
+	const filename = new URL(workerFile, import.meta.url).href;
+	const pool = new Tinypool({ filename, minThreads: 0, idleTimeout: IDLE_TIMEOUT_MS, ...options });
+	return pool.on("error", err => logger.warn({ err }, `An idle ${workerFile} worker exited`));
+}
+
+const passwordPool = createPool("password.worker.js", { maxThreads: Math.ceil(availableParallelism() / 4) });
+
+// Processes, not threads: the allocator keeps a decoder's memory until its process exits.
+const mediaPool = createPool("media.worker.js", {
+	runtime: "child_process",
+	serialization: "advanced",
 	maxThreads: 2,
-	idleTimeout: 3000,
-	resourceLimits: { maxYoungGenerationSizeMb: 8 },
 });
 
-const fileOf = worker => new URL(`${worker}.worker.js`, import.meta.url).href;
-const passwordTask = name => ({ filename: fileOf("password"), name });
-
-export const hashPassword = password => passwords.run({ password }, passwordTask("hash"));
+export const hashPassword = password => passwordPool.run({ password }, { name: "hash" });
 
 export const passwordMatches = (password, passwordHash) =>
-	passwords.run({ password, passwordHash }, passwordTask("matches"));
+	passwordPool.run({ password, passwordHash }, { name: "matches" });
 
-/** Runs the default export of workers/NAME.worker.js off the thread that answers requests. */
-export const offThread = (name, input) => heavyWork.run(input, { filename: fileOf(name) });
+/** Calls the export `name` of media.worker.js with `input`. Buffers cross in both directions as Uint8Arrays. */
+export async function runMediaTask(name, input) {
+	try {
+		return await mediaPool.run(input, { name });
+	} catch (error) {
+		// An error loses its class between processes.
+		throw error.status ? new Refusal(error.status, error.message, error) : error;
+	}
+}
 
-export const stopPools = () => Promise.all([passwords.close(), heavyWork.close()]);
+export const stopPools = () => Promise.all([passwordPool.destroy(), mediaPool.destroy()]);

@@ -3,14 +3,14 @@ import { useColors } from "../context/ThemeContext";
 import { useIsWide } from "../hooks/useIsWide";
 
 /** Children side by side, centred on one line. `spread` pushes them to the ends. */
-export const Row = ({ gap = 10, spread, wrap, grow, align = "center", style, ...props }) => (
+export const Row = ({ gap = 10, rowGap = gap, spread, wrap, grow, align = "center", style, ...props }) => (
 	<View
 		style={[
 			styles.row,
 			spread && styles.spread,
 			wrap && styles.wrap,
 			grow && styles.grow,
-			{ gap, alignItems: align },
+			{ rowGap, columnGap: gap, alignItems: align },
 			style,
 		]}
 		{...props}

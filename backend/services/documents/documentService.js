@@ -3,12 +3,12 @@ import { documentRefusal } from "@docktally/rules/documentLimit";
 import pLimit from "p-limit";
 import { UniqueConstraintError } from "sequelize";
 import { conflict, isRollbackCertain } from "../../errors.js";
+import { runMediaTask } from "../../workers/pools.js";
 import { afterLoadChange } from "../loads/loadChanges.js";
 import { findLoad, lockLoad, lockLoadOfStop } from "../loads/loadReader.js";
-import { encodePhoto } from "./photoEncoding.js";
 import { getDiskUsage, queueSweep, readPhoto, removeFiles, writeFiles } from "./photoFiles.js";
 
-// Bounds the photos in memory, and leaves two of libuv's four threads for other I/O. Queued uploads stay on disk.
+// Bounds the photos in memory. Queued uploads stay on disk.
 const limitUploads = pLimit(2);
 
 function documentJson(row) {
@@ -38,7 +38,8 @@ async function saveDocument(tx, values) {
 }
 
 async function storeUpload(scope, loadId, upload) {
-	const files = await encodePhoto(upload);
+	const { photo, thumbnail } = await runMediaTask("encodePhoto", await upload.read());
+	const files = { photo: Buffer.from(photo), thumbnail: Buffer.from(thumbnail) };
 	return { bytes: getDiskUsage(files), storageKey: await writeFiles(scope, loadId, files) };
 }
 

@@ -1,19 +1,27 @@
 import { MAX } from "@docktally/rules/limits";
 import sharp from "sharp";
 import { badField, tooLarge } from "../../errors.js";
-import { resizeJpeg, resizeJpegInChildProcess } from "./resizeJpeg.js";
 
-const THUMBNAIL_SIDE_PX = 400;
+const PHOTO_FORMAT = { sidePx: MAX.photoSidePx, quality: 85 };
+const THUMBNAIL_FORMAT = { sidePx: 400, quality: 70 };
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
 function rejectPhoto() {
 	throw badField("photo", "The photo must be a whole JPEG file.");
 }
 
+/** Returns `jpeg` upright, within `sidePx` and without metadata. */
+const resizeJpeg = (jpeg, { sidePx, quality }) =>
+	sharp(jpeg, { autoOrient: true, failOn: "error" })
+		.resize(sidePx, sidePx, { fit: "inside", withoutEnlargement: true })
+		.jpeg({ quality })
+		.toBuffer()
+		.catch(rejectPhoto);
+
 async function normalizeJpeg(jpeg) {
 	// Checked first, so that no other format's decoder ever reads an upload.
 	if (!JPEG_SIGNATURE.equals(jpeg.subarray(0, JPEG_SIGNATURE.length))) rejectPhoto();
-	const { width, height, isProgressive, xmp, iptc } = await sharp(jpeg, { limitInputPixels: false })
+	const { width, height, xmp, iptc } = await sharp(jpeg, { limitInputPixels: false })
 		.metadata()
 		.catch(rejectPhoto);
 	if (width * height > MAX.photoPixels)
@@ -22,13 +30,11 @@ async function normalizeJpeg(jpeg) {
 	// The whole file is searched, since cameras append further images with EXIF of their own.
 	const hasMetadata = xmp || iptc || jpeg.includes("Exif\0");
 	if (!hasMetadata && Math.max(width, height) <= MAX.photoSidePx) return jpeg;
-	// A progressive JPEG is decoded whole, at 3 to 8 bytes a pixel, and a baseline one a few lines at a time.
-	const resize = isProgressive ? resizeJpegInChildProcess : resizeJpeg;
-	return (await resize(jpeg, MAX.photoSidePx, 85)) ?? rejectPhoto();
+	return resizeJpeg(jpeg, PHOTO_FORMAT);
 }
 
-/** Resolves to `{photo, thumbnail}` without location metadata, for the JPEG that `upload.read()` returns. */
-export async function encodePhoto(upload) {
-	const photo = await normalizeJpeg(await upload.read().catch(rejectPhoto));
-	return { photo, thumbnail: (await resizeJpeg(photo, THUMBNAIL_SIDE_PX, 70)) ?? rejectPhoto() };
+/** Resolves to `{photo, thumbnail}` without location metadata, for the JPEG in `bytes`. */
+export async function encodePhoto(bytes) {
+	const photo = await normalizeJpeg(Buffer.from(bytes));
+	return { photo, thumbnail: await resizeJpeg(photo, THUMBNAIL_FORMAT) };
 }

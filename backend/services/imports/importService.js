@@ -1,6 +1,5 @@
 import pLimit from "p-limit";
 import { runtime } from "../../config/runtime.js";
-import { badField } from "../../errors.js";
 import { broadcast } from "../broadcast.js";
 import { recallChoices } from "./importChoices.js";
 import { processImport } from "./processImport.js";
@@ -10,10 +9,7 @@ import { runImportWorker } from "./runImportWorker.js";
 const [limitPreviews, limitSaves] = [pLimit(2), pLimit(2)];
 
 async function importUpload(scope, upload, options) {
-	const bytes = await upload.read().catch(error => {
-		// The spool file is closed if its client disconnects while the request is queued.
-		throw error.code === "EBADF" ? badField("file", "The upload was interrupted.") : error;
-	});
+	const bytes = await upload.read();
 	const request = { ...options, remembered: await recallChoices(scope) };
 	const task = { bytes, request, actor: scope.actor, settings: runtime.settings };
 	const { file, result } = await runImportWorker(task, (...args) => broadcast(scope, ...args));

@@ -1,6 +1,5 @@
 import { sourceLabel } from "@docktally/rules/evidence";
 import { laneLabel, STATUS_LABELS, STOP_TYPE_LABELS } from "@docktally/rules/labels";
-import { MAX } from "@docktally/rules/limits";
 import { policySentence } from "@docktally/rules/policySentence";
 import { MINUTE, toIso, toMs } from "@docktally/rules/units";
 import { tzOffset } from "@date-fns/tz";
@@ -60,25 +59,30 @@ const STOP_COLUMNS = {
 	"Detention dollars": (_, stop) => dollars(stop.detentionCents),
 };
 
-const TABLES = {
-	loads: { columns: LOAD_COLUMNS, rowsOf: (load, row) => [row(load)] },
-	stops: { columns: STOP_COLUMNS, rowsOf: (load, row) => load.stops.map(stop => row(load, stop)) },
-};
+const COLUMNS_BY_TABLE = { loads: LOAD_COLUMNS, stops: STOP_COLUMNS };
 
-/** The "loads" or the "stops" that match a filter, as `{headings, batches}`, read a page at a time. */
-export function exportTable(scope, name, filter) {
-	const { columns, rowsOf } = TABLES[name];
-	const row = (load, stop) => Object.values(columns).map(cell => cell(load, stop));
+// A page this small is garbage before the next young collection, so the heap does not grow during an export.
+const PAGE_SIZE = 40;
 
-	async function* batches() {
-		let page;
-		do {
-			page = JSON.parse(
-				await searchLoads(scope, { ...filter, limit: MAX.pageSize, cursor: page?.nextCursor }),
-			);
-			yield page.items.flatMap(load => rowsOf(load, row));
-		} while (page.nextCursor);
+async function* readLoadPages(scope, filter) {
+	let cursor = null;
+	do {
+		const page = JSON.parse(await searchLoads(scope, { ...filter, limit: PAGE_SIZE, cursor }));
+		yield page.items;
+		cursor = page.nextCursor;
+	} while (cursor);
+}
+
+/** Returns `{headings, batches}` for the rows of `tableName` ("loads" or "stops") that match `filter`. */
+export function exportTable(scope, tableName, filter) {
+	const columns = COLUMNS_BY_TABLE[tableName];
+	const buildRow = (load, stop) => Object.values(columns).map(getCell => getCell(load, stop));
+	const buildRows = load =>
+		tableName === "stops" ? load.stops.map(stop => buildRow(load, stop)) : [buildRow(load)];
+
+	async function* readBatches() {
+		for await (const loads of readLoadPages(scope, filter)) yield loads.flatMap(buildRows);
 	}
 
-	return { headings: Object.keys(columns), batches: batches() };
+	return { headings: Object.keys(columns), batches: readBatches() };
 }

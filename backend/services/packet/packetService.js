@@ -2,23 +2,34 @@ import { randomUUID } from "node:crypto";
 import { packetName } from "@docktally/rules/claimLedger";
 import pLimit from "p-limit";
 import { runtime } from "../../config/runtime.js";
-import { offThread } from "../../workers/pools.js";
-import { storageFault } from "../documents/photoFiles.js";
-import { packetPhotos } from "./packetPhotos.js";
+import { runMediaTask } from "../../workers/pools.js";
+import { readPhoto, storageFault } from "../documents/photoFiles.js";
 
 const UNREADABLE = "The server can't read this PDF right now. Try again later.";
 const UNSAVED = "The server can't store the PDF, so the claim was not sent. Its disk may be full.";
 
-// However many are asked for at once, a process holds the photos of only one packet.
-const inTurn = pLimit(1);
+// Base64 with line breaks adds 37%, so this leaves room for the pages in a 10 MB mail.
+const MAX_TOTAL_PHOTO_BYTES = 6_600_000;
+
+// One at a time, which leaves a media worker free for uploads.
+const limitPackets = pLimit(1);
+
+async function renderPacket(claim, contact) {
+	const { documents } = claim.load;
+	const maxBytes = MAX_TOTAL_PHOTO_BYTES / documents.length;
+	const photos = [];
+	// Sequential, because each stored photo may be 8 MB.
+	for (const { storageKey } of documents) {
+		photos.push(await runMediaTask("shrinkPhoto", { jpeg: await readPhoto(storageKey), maxBytes }));
+	}
+	const pdf = await runMediaTask("drawPacket", { claim, contact, photos, at: claim.sentAt ?? Date.now() });
+	return Buffer.from(pdf);
+}
 
 async function buildPacket(scope, claim) {
 	const attributes = ["name", "email"];
 	const contact = await scope.users.findOne({ where: { id: scope.actor.id ?? null }, attributes, raw: true });
-	return inTurn(async () => {
-		const photos = await packetPhotos(claim.load.documents);
-		return Buffer.from(await offThread("packet", { claim, contact, photos, at: claim.sentAt ?? Date.now() }));
-	});
+	return limitPackets(renderPacket, claim, contact);
 }
 
 /** A claim's PDF as `{filename, content}`: the bytes that were sent, or else what would be sent now. */

@@ -2,7 +2,6 @@ import { dotted } from "@docktally/rules/format";
 import { formatLocal } from "@docktally/rules/localTime";
 import { getCustomerNotices, NOTICE_LABELS, noticesAt } from "@docktally/rules/notices";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 import { useUser } from "../../stores/sessionStore";
 import { Button } from "../Button";
 import { Icon } from "../Icon";
@@ -14,7 +13,7 @@ import { RetryNoticeButton } from "./RetryNoticeButton";
 const Line = ({ icon = "mail-outline", tone = "muted", title, detail, children }) => (
 	<Row>
 		<Icon name={icon} tone={tone} />
-		<Row grow wrap gap={0} style={styles.texts}>
+		<Row grow wrap rowGap={0}>
 			{title && <Text variant="smallStrong">{title}</Text>}
 			<Text variant="small" tone="muted">
 				{detail}
@@ -84,5 +83,3 @@ export function StopNotices({ load, stop }) {
 	const Notices = useUser()?.role === "dispatcher" ? NoticeLog : BrokerTold;
 	return stop.arrivedAt ? <Notices load={load} stop={stop} /> : null;
 }
-
-const styles = StyleSheet.create({ texts: { columnGap: 10 } });

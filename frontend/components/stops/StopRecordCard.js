@@ -14,7 +14,7 @@ function StopRecord({ load, stop }) {
 	return (
 		<>
 			<Divider />
-			<Row wrap align="flex-start" style={{ columnGap: 32 }}>
+			<Row wrap align="flex-start" gap={32} rowGap={10}>
 				<Stack style={styles.half}>
 					<StopTimeline evidence load={load} stop={stop} />
 				</Stack>
