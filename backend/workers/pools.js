@@ -3,7 +3,7 @@ import { Tinypool } from "tinypool";
 import { logger } from "../config/logger.js";
 import { Refusal } from "../errors.js";
 
-const IDLE_TIMEOUT_MS = 30_000;
+const IDLE_TIMEOUT_MS = 10_000;
 
 function createPool(workerFile, options) {
 	const filename = new URL(workerFile, import.meta.url).href;
