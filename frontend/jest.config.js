@@ -10,4 +10,4 @@ function project(platform) {
 	};
 }
 
-module.exports = { testTimeout: 120_000, projects: ["ios", "android"].map(project) };
+module.exports = { maxWorkers: 2, testTimeout: 120_000, projects: ["ios", "android"].map(project) };

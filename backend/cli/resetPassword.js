@@ -1,6 +1,7 @@
 import { createServer } from "node:http";
 import dotenv from "dotenv";
 import { connectDatabase, sequelize } from "../config/database.js";
+import { runtime } from "../config/runtime.js";
 import { readSettings } from "../config/settings.js";
 import { replacePassword } from "../services/accounts/passwordService.js";
 import { findActiveUser } from "../services/accounts/resetService.js";
@@ -21,7 +22,8 @@ async function resetPassword(email) {
 try {
 	const email = process.argv[2]?.toLowerCase();
 	if (!email) throw new Error("Usage: npm run reset-password -- EMAIL");
-	const { DATABASE_URL } = readSettings(process.env);
+	runtime.settings = readSettings(process.env);
+	const { DATABASE_URL } = runtime.settings;
 	connectDatabase(DATABASE_URL);
 	// It never listens. It only tells the running servers to close the user's sockets.
 	const closeSockets = attachSockets(createServer(), DATABASE_URL);

@@ -30,6 +30,7 @@ const variables = z.object({
 	NEW_COMPANIES: z.enum(["open", "closed"], "Set it to open or closed.").default("open"),
 	MAILS_PER_DAY: count.min(1).default(500),
 	STORAGE_MB_PER_COMPANY: count.min(1).default(2500),
+	BCRYPT_COST: count.min(4).max(16).default(11),
 	LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
 });
 

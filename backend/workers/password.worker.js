@@ -1,12 +1,10 @@
 import bcrypt from "bcryptjs";
 
-const COST = 11;
+export const hashPassword = ({ password, cost }) => bcrypt.hashSync(password, cost);
 
-export const hash = ({ password }) => bcrypt.hashSync(password, COST);
-
-export function matches({ password, passwordHash }) {
+export function verifyPassword({ password, passwordHash, cost }) {
 	if (passwordHash) return bcrypt.compareSync(password, passwordHash);
-	// An unknown address costs as much as a known one, so timing reveals no accounts.
-	hash({ password });
+	// An unknown account takes as long as a known one, so timing does not reveal which exist.
+	hashPassword({ password, cost });
 	return false;
 }

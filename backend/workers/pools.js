@@ -1,6 +1,7 @@
 import { availableParallelism } from "node:os";
 import { Tinypool } from "tinypool";
 import { logger } from "../config/logger.js";
+import { runtime } from "../config/runtime.js";
 import { Refusal } from "../errors.js";
 
 const IDLE_TIMEOUT_MS = 10_000;
@@ -20,10 +21,13 @@ const mediaPool = createPool("media.worker.js", {
 	maxThreads: 2,
 });
 
-export const hashPassword = password => passwordPool.run({ password }, { name: "hash" });
+const runPasswordTask = (name, input) =>
+	passwordPool.run({ ...input, cost: runtime.settings.BCRYPT_COST }, { name });
 
-export const passwordMatches = (password, passwordHash) =>
-	passwordPool.run({ password, passwordHash }, { name: "matches" });
+export const hashPassword = password => runPasswordTask("hashPassword", { password });
+
+export const verifyPassword = (password, passwordHash) =>
+	runPasswordTask("verifyPassword", { password, passwordHash });
 
 /** Calls the export `name` of media.worker.js with `input`. Buffers cross in both directions as Uint8Arrays. */
 export async function runMediaTask(name, input) {

@@ -8,4 +8,25 @@ const onPath = ["chromium", "chromium-browser", "google-chrome"]
 const executablePath = process.env.CHROMIUM_PATH ?? onPath;
 if (!executablePath) throw new Error("Chromium was not found. Put it on PATH, or set CHROMIUM_PATH.");
 
-export const launchOptions = { executablePath, args: ["--disable-gpu", "--disable-quic"] };
+const DISABLED_FEATURES = [
+	// These start extra renderer processes for each context, which cost a fifth of the suite's time.
+	"InitialWebUI",
+	"PreloadTopChromeWebUI",
+	"SpareRendererForSitePerProcess",
+	"WebUIOmniboxAimPopup",
+	"WebUIOmniboxPopup",
+	// This list replaces Playwright's own, so its entries for background traffic and navigation are repeated.
+	"AimEnabled",
+	"AvoidUnnecessaryBeforeUnloadCheckSync",
+	"DestroyProfileOnBrowserClose",
+	"LensOverlay",
+	"MediaRouter",
+	"NetworkTimeServiceQuerying",
+	"OptimizationHints",
+	"PaintHolding",
+];
+
+export const launchOptions = {
+	executablePath,
+	args: ["--disable-gpu", "--disable-quic", `--disable-features=${DISABLED_FEATURES.join(",")}`],
+};

@@ -9,15 +9,17 @@ const northOf = ({ lat, lon }, meters) => ({
 	accuracy: 10,
 });
 
-/** Runs in the page, and notes each position that the browser gives the app. */
-function noteReadings() {
-	const read = Geolocation.prototype.getCurrentPosition;
-	Geolocation.prototype.getCurrentPosition = function (found, ...rest) {
-		const note = position => {
-			window.lastReading = { latitude: position.coords.latitude, at: Date.now() };
-			found(position);
+/** Runs in the page, and records each position that the browser returns to the app. */
+function recordReadings() {
+	const getCurrentPosition = Geolocation.prototype.getCurrentPosition;
+	Geolocation.prototype.getCurrentPosition = function (onSuccess, ...rest) {
+		// The request's time, because one that is in flight during a fast-forward times out in the app.
+		const requestedAt = Date.now();
+		const recordPosition = position => {
+			window.lastReading = { latitude: position.coords.latitude, at: requestedAt };
+			onSuccess(position);
 		};
-		read.call(this, note, ...rest);
+		getCurrentPosition.call(this, recordPosition, ...rest);
 	};
 }
 
@@ -27,7 +29,7 @@ export const inTruck = (place, meters, time) => ({
 	geolocation: northOf(place, meters),
 	async prepare(page) {
 		await page.clock.install({ time });
-		await page.addInitScript(noteReadings);
+		await page.addInitScript(recordReadings);
 	},
 });
 

@@ -1,6 +1,6 @@
 import { badField } from "../../errors.js";
 import { scopeOf } from "../../models/scope.js";
-import { hashPassword, passwordMatches } from "../../workers/pools.js";
+import { hashPassword, verifyPassword } from "../../workers/pools.js";
 import { currentPasswordGuesses } from "./accountAllowances.js";
 import { guess } from "./allowance.js";
 import { endAccess } from "./sessionService.js";
@@ -8,7 +8,7 @@ import { endAccess } from "./sessionService.js";
 /** Refuses with a 400, since a 401 would sign the app out. */
 export async function confirmPassword(scope, password) {
 	const { id, passwordHash } = await scope.users.find(scope.actor.id);
-	if (!(await guess(currentPasswordGuesses(id), () => passwordMatches(password, passwordHash)))) {
+	if (!(await guess(currentPasswordGuesses(id), () => verifyPassword(password, passwordHash)))) {
 		throw badField("currentPassword", "That is not your current password.");
 	}
 }

@@ -1,7 +1,7 @@
 import { runtime } from "../../config/runtime.js";
 import { forbidden, notSignedIn } from "../../errors.js";
 import { everyCompany } from "../../models/scope.js";
-import { hashPassword, passwordMatches } from "../../workers/pools.js";
+import { hashPassword, verifyPassword } from "../../workers/pools.js";
 import { getPasswordAllowances, signUps } from "./accountAllowances.js";
 import { guess, spend } from "./allowance.js";
 import { findInvite, redeemInvite } from "./inviteService.js";
@@ -31,7 +31,7 @@ export async function createAccount({ email, password, name, companyName, invite
 
 export async function checkCredentials({ email, password }, address) {
 	const { id, passwordHash } = (await everyCompany.users.findOne({ where: { email } })) ?? {};
-	if (!(await guess(getPasswordAllowances(email, address), () => passwordMatches(password, passwordHash))))
+	if (!(await guess(getPasswordAllowances(email, address), () => verifyPassword(password, passwordHash))))
 		throw noMatch();
 	return everyCompany.transaction(async tx => {
 		// Read again under a lock: a password that was changed during the check must start no session.

@@ -12,6 +12,7 @@ export async function productionSite() {
 	const settings = {
 		DATABASE_URL: database.url,
 		PHOTO_DIR: photoDir,
+		BCRYPT_COST: "4",
 		REQUESTS_PER_MINUTE: "10000000",
 		...mailbox.settings,
 	};

@@ -13,6 +13,7 @@ export async function testServer(variables) {
 	const settings = readSettings({
 		DATABASE_URL: database.url,
 		PORT: "0",
+		BCRYPT_COST: "4",
 		LOG_LEVEL: "error",
 		REQUESTS_PER_MINUTE: "100000",
 		...mailbox.settings,
