@@ -18,6 +18,9 @@ export const unavailable = message => new Refusal(503, message);
 export const tooOften = (message, waitMs) =>
 	new Refusal(429, message, { headers: { "Retry-After": Math.ceil(waitMs / 1000) } });
 
+/** Rebuilds a Refusal that a child process sent, because IPC serialization drops an error's class. */
+export const deserializeRefusal = ({ status, message, fields }) => new Refusal(status, message, { fields });
+
 /** Whether `error` has the SQLSTATE that migrations/012-storage-quota.sql raises. */
 export const isStorageQuotaError = error => error.parent?.code === "QUOTA";
 

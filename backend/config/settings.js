@@ -12,7 +12,7 @@ const proxyAddresses = z
 	.pipe(z.array(proxyAddress));
 
 const SENDER_FORMAT = "Set it to the sender's address, such as Docktally <docktally@example.com>.";
-const isSenderAddress = value => /.@./.test(addressparser(value)[0]?.address);
+const isSenderAddress = value => /.@./.test(addressparser(value)[0]?.address ?? "");
 
 const variables = z.object({
 	DATABASE_URL: z.string("Set it to PostgreSQL's address, such as postgres://user:password@host/docktally."),

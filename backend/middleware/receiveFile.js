@@ -19,9 +19,8 @@ export function receiveFile({ field, maxBytes, spool }) {
 
 	return async (req, res, next) => {
 		const storage = spool && (await createSpoolStorage(res).catch(refuse));
-		await promisify(multer({ storage, limits, defParamCharset: "utf8" }).single(field))(req, res).catch(
-			refuse,
-		);
+		const parseForm = promisify(multer({ storage, limits, defParamCharset: "utf8" }).single(field));
+		await parseForm(req, res).catch(refuse);
 		next(req.file ? undefined : badField(field, "Choose a file."));
 	};
 }

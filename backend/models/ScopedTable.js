@@ -57,15 +57,19 @@ export class ScopedTable {
 	async bulkWrite(rows, { updateOnDuplicate } = {}) {
 		if (!rows.length) return;
 		const attributes = this.#model.getAttributes();
-		const owned = rows.map(values => this.#owned(values));
-		const names = Object.keys(attributes).filter(name => owned.some(row => row[name] !== undefined));
+		const scopedRows = rows.map(values => this.#owned(values));
+		const names = Object.keys(attributes).filter(name => scopedRows.some(row => row[name] !== undefined));
 		const getColumn = name => attributes[name].field;
-		const records = owned.map(row => Object.fromEntries(names.map(name => [getColumn(name), row[name]])));
-		const [table, columns] = [this.#model.tableName, names.map(getColumn)];
-		const updates = updateOnDuplicate?.map(getColumn).map(column => `${column} = excluded.${column}`);
+		const records = scopedRows.map(row =>
+			Object.fromEntries(names.map(name => [getColumn(name), row[name]])),
+		);
+		const table = this.#model.tableName;
+		const columns = names.map(getColumn).join(", ");
+		const assignments = updateOnDuplicate?.map(getColumn).map(column => `${column} = excluded.${column}`);
+		const conflictClause = assignments ? `ON CONFLICT (id) DO UPDATE SET ${assignments.join(", ")}` : "";
 		await this.#model.sequelize.query(
-			`INSERT INTO ${table} (${columns}) SELECT ${columns} FROM json_populate_recordset(NULL::${table}, $1)
-			${updates ? `ON CONFLICT (id) DO UPDATE SET ${updates}` : ""}`,
+			`INSERT INTO ${table} (${columns})
+			SELECT ${columns} FROM json_populate_recordset(NULL::${table}, $1) ${conflictClause}`,
 			{ bind: [JSON.stringify(records)], transaction: this.#scope.openTransaction },
 		);
 	}

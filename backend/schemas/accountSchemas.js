@@ -26,11 +26,12 @@ export const signUpBody = z
 		if (Boolean(body.companyName) !== Boolean(body.inviteCode)) return;
 		const fields = ["companyName", "inviteCode"];
 		const blankFields = fields.filter(field => body[field] === null);
-		const [paths, message] =
-			blankFields.length === 1
-				? [blankFields, "This is required."]
-				: [fields, "Give either a company name or an invite code."];
-		for (const path of paths) context.addIssue({ code: "custom", path: [path], message });
+		if (blankFields.length === 1) {
+			context.addIssue({ code: "custom", path: blankFields, message: "This is required." });
+			return;
+		}
+		const message = "Give either a company name or an invite code.";
+		for (const field of fields) context.addIssue({ code: "custom", path: [field], message });
 	});
 
 export const signInBody = z.object({ email, password: typedPassword });

@@ -19,7 +19,7 @@ export const clearable = schema =>
 	z.preprocess(value => (value === "" ? null : value), schema.nullish()).optional();
 
 /** An optional field for which null or an empty string means the same as leaving it out. */
-export const omittable = schema =>
+export const makeOmittable = schema =>
 	z.preprocess(value => (value === null || value === "" ? undefined : value), schema.optional()).optional();
 
 export const id = z.guid(whenGiven("That was not found.")).toLowerCase();

@@ -3,13 +3,13 @@ import { TRACKING_STATES } from "@docktally/rules/phoneHealth";
 import { EVENT_KINDS } from "@docktally/rules/stopOrder";
 import { DAY, toMs } from "@docktally/rules/units";
 import { z } from "zod";
-import { clearable, omittable, text, time } from "./basics.js";
+import { clearable, makeOmittable, text, time } from "./basics.js";
 
 const EARTH_GIRTH_M = 40_075_000;
 const meters = z.number().min(0).max(EARTH_GIRTH_M);
 
 export const eventBody = z.object({
-	id: omittable(z.guid("Use a UUID.").toLowerCase()),
+	id: makeOmittable(z.guid("Use a UUID.").toLowerCase()),
 	kind: z.enum(EVENT_KINDS),
 	at: time.refine(at => toMs(at) <= Date.now() + DAY, "This time is in the future. Check the phone's clock."),
 	source: z.enum(EVENT_SOURCES),

@@ -1,6 +1,6 @@
 import { MAX, RADIUS_M } from "@docktally/rules/limits";
 import { z } from "zod";
-import { anyText, name, omittable, searchQuery, text } from "./basics.js";
+import { anyText, name, makeOmittable, searchQuery, text } from "./basics.js";
 
 const LONGEST_LINK = 2000;
 
@@ -12,7 +12,7 @@ export const facilityBody = z.object({
 	address: text(MAX.addressLength),
 	lat: z.number().min(-90).max(90),
 	lon: z.number().min(-180).max(180),
-	radiusM: omittable(radiusM).default(RADIUS_M.default),
+	radiusM: makeOmittable(radiusM).default(RADIUS_M.default),
 	approximate: approximate.default(false),
 });
 

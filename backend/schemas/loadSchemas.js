@@ -1,11 +1,11 @@
 import { LOAD_STATUSES, MAX, STOP_TYPES } from "@docktally/rules/limits";
 import { z } from "zod";
-import { clearable, email, id, name, omittable, pageQuery, searchQuery, text, time } from "./basics.js";
+import { clearable, email, id, name, makeOmittable, pageQuery, searchQuery, text, time } from "./basics.js";
 import { policySchema } from "./policySchema.js";
 
 const plannedStop = z
 	.object({
-		id: omittable(id),
+		id: makeOmittable(id),
 		type: z.enum(STOP_TYPES),
 		facilityId: id,
 		appointmentAt: time.nullable().default(null),
@@ -38,7 +38,7 @@ export const loadBody = z.object({
 });
 
 export const newLoadBody = loadBody.extend({
-	id: omittable(z.guid("Use a UUID.").toLowerCase()).describe(
+	id: makeOmittable(z.guid("Use a UUID.").toLowerCase()).describe(
 		"A UUID of your choosing, so that a retry makes no second load.",
 	),
 });

@@ -23,7 +23,7 @@ function plainWords({ code, input, expected, origin, minimum, maximum, values })
 	if (code === "invalid_value") return `Choose one of: ${values.join(", ")}.`;
 }
 
-// An omittable field that was sent as null would otherwise override a default that it is spread over.
+// A `makeOmittable` field that was sent as null would otherwise override a default that it is spread over.
 const omitUndefined = object =>
 	Object.fromEntries(Object.entries(object).filter(([, value]) => value !== undefined));
 

@@ -8,10 +8,13 @@ export const userRoom = userId => `user:${userId}`;
 export const sessionRoom = sessionId => `session:${sessionId}`;
 export const officeRoom = companyId => `office:${companyId}`;
 
-const emitToRooms = (rooms, name, message) => io.to(rooms).emit(name, message);
+function emitToRooms(rooms, name, message) {
+	if (runtime.forwardBroadcast) runtime.forwardBroadcast(rooms, name, message);
+	else io.to(rooms).emit(name, message);
+}
 
 /** Sends to these rooms, on every process, once the scope's transaction has committed. */
 export const broadcast = (scope, rooms, name, message) =>
-	scope.afterCommit(() => (runtime.forwardBroadcast ?? emitToRooms)(rooms, name, message));
+	scope.afterCommit(() => emitToRooms(rooms, name, message));
 
 export const disconnect = (scope, rooms) => scope.afterCommit(() => io.in(rooms).disconnectSockets(true));

@@ -2,14 +2,23 @@ import { availableParallelism } from "node:os";
 import { Tinypool } from "tinypool";
 import { logger } from "../config/logger.js";
 import { runtime } from "../config/runtime.js";
-import { Refusal } from "../errors.js";
+import { deserializeRefusal } from "../errors.js";
 
 const IDLE_TIMEOUT_MS = 10_000;
+
+// Tinypool starts a worker only in `run`, so tasks still queued when the last worker exits would never settle.
+function cancelOrphanedTasks(pool) {
+	if (pool.threads.length === 0) pool.cancelPendingTasks();
+}
 
 function createPool(workerFile, options) {
 	const filename = new URL(workerFile, import.meta.url).href;
 	const pool = new Tinypool({ filename, minThreads: 0, idleTimeout: IDLE_TIMEOUT_MS, ...options });
-	return pool.on("error", err => logger.warn({ err }, `An idle ${workerFile} worker exited`));
+	pool.on("error", err => {
+		logger.warn({ err }, `A ${workerFile} worker failed while starting or idle`);
+		cancelOrphanedTasks(pool);
+	});
+	return pool;
 }
 
 const passwordPool = createPool("password.worker.js", { maxThreads: Math.ceil(availableParallelism() / 4) });
@@ -34,8 +43,9 @@ export async function runMediaTask(name, input) {
 	try {
 		return await mediaPool.run(input, { name });
 	} catch (error) {
-		// An error loses its class between processes.
-		throw error.status ? new Refusal(error.status, error.message, error) : error;
+		if (error.status) throw deserializeRefusal(error);
+		cancelOrphanedTasks(mediaPool);
+		throw error;
 	}
 }
 

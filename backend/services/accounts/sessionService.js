@@ -6,6 +6,7 @@ import { hashSecret, newToken } from "./secrets.js";
 
 // Counted from a session's last use.
 const SESSION_LIFE_MS = 180 * DAY;
+const IDLE_AFTER_MS = 2 * DAY;
 const MAX_IDLE_SESSIONS = 50;
 
 const nextExpiry = () => new Date(Date.now() + SESSION_LIFE_MS);
@@ -49,11 +50,11 @@ export async function endAccess(tx, userId, kept = null) {
 	await tx.wholeCompany.resetCodes.destroy({ userId });
 }
 
-/** Bounds the rows that repeated sign-ins leave: of a user's sessions unused for two days, the latest stay. */
+/** Deletes all but the latest MAX_IDLE_SESSIONS of each user's sessions that are unused for IDLE_AFTER_MS. */
 export const deleteExcessSessions = () =>
 	everyCompany.select(
 		`DELETE FROM sessions USING (
 			SELECT id, row_number() OVER (PARTITION BY user_id ORDER BY expires_at DESC) FROM sessions WHERE expires_at < $1
 		) idle WHERE idle.id = sessions.id AND idle.row_number > $2`,
-		[new Date(nextExpiry() - 2 * DAY), MAX_IDLE_SESSIONS],
+		[new Date(nextExpiry().getTime() - IDLE_AFTER_MS), MAX_IDLE_SESSIONS],
 	);

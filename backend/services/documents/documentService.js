@@ -55,7 +55,7 @@ export async function addDocument(scope, { id = randomUUID(), ...fields }, uploa
 		if (row.storageKey !== storageKey) await removeFiles(storageKey);
 		return documentJson(row);
 	} catch (error) {
-		// Otherwise the sweepPhoto job removes the files, unless the row was committed.
+		// After any other error, the sweepPhoto job removes the files, unless the row was committed.
 		if (isRollbackCertain(error)) await removeFiles(storageKey);
 		throw error;
 	}

@@ -4,7 +4,7 @@ import { inBatches } from "../inBatches.js";
 import { facilityJson } from "./facilityJson.js";
 import { searchTextOf } from "./facilitySearch.js";
 import { updatePendingStops } from "./pendingStops.js";
-import { timeZonesAt } from "./timeZones.js";
+import { findTimeZones } from "./timeZones.js";
 
 const PIN = ["lat", "lon"];
 const FENCE = [...PIN, "radiusM", "approximate"];
@@ -40,7 +40,7 @@ async function saveBatch(tx, edits) {
 
 	const changes = edits.map(edit => planChange(stored.get(edit.id), edit));
 	const changed = changes.filter(isRealChange).map(change => change.after);
-	const zones = await timeZonesAt(changed);
+	const zones = await findTimeZones(changed);
 	changed.forEach((facility, index) => (facility.timeZone = zones[index]));
 	await tx.facilities.bulkCreate(changed, {
 		updateOnDuplicate: [...EDITABLE, "timeZone", "pastFences", "searchText"],

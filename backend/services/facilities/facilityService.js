@@ -2,11 +2,11 @@ import { conflict } from "../../errors.js";
 import { inBatches } from "../inBatches.js";
 import { facilityJson } from "./facilityJson.js";
 import { facilitiesMatching, searchTextOf } from "./facilitySearch.js";
-import { timeZonesAt } from "./timeZones.js";
+import { findTimeZones } from "./timeZones.js";
 
 /** Adds all of these facilities or none, and returns them in the same order. A given `timeZone` is kept. */
 export async function createFacilities(scope, inputs) {
-	const zones = (await timeZonesAt(inputs.filter(input => !input.timeZone))).values();
+	const zones = (await findTimeZones(inputs.filter(input => !input.timeZone))).values();
 	const facilities = inputs.map(input => ({ ...input, timeZone: input.timeZone ?? zones.next().value }));
 	return scope.transaction(tx =>
 		inBatches(facilities, async batch => {

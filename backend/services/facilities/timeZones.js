@@ -6,5 +6,5 @@ import { inBatches } from "../inBatches.js";
 setCache({ store: new LRUCache({ max: 200 }) });
 
 /** The time zone of each `{lat, lon}`. */
-export const timeZonesAt = places =>
+export const findTimeZones = places =>
 	inBatches(places, batch => batch.map(({ lat, lon }) => find(lat, lon)[0]));

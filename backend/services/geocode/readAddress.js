@@ -24,7 +24,7 @@ function townAtEnd(towns, words, commas, state) {
 }
 
 /** Whether the comma-separated `parts` name both a town and a region, and neither is the town of `zip`. */
-function namesOtherArea(parts, zip) {
+function hasOtherTownAndRegion(parts, zip) {
 	const names = parts.map(words => words.join("").replace(zip.zip, "")).filter(name => /^\D+$/.test(name));
 	return names.length > 1 && !names.includes(townKey(zip.town)) && !/^usa?$/.test(names.at(-1));
 }
@@ -41,9 +41,10 @@ export function readAddress({ zips, towns }, written) {
 
 	const inState = state && townAtEnd(towns, beforeState, commas, state);
 	// A ZIP in another state than the town is likelier a typo. In "Monterrey, NL 64012" it is not a ZIP at all.
-	const listed = zips.get(code);
-	const isContradicted = listed && listed.state !== state && (inState || namesOtherArea(parts, listed));
-	const zip = isContradicted ? undefined : listed;
+	const knownZip = zips.get(code);
+	const isContradicted =
+		knownZip && knownZip.state !== state && (inState || hasOtherTownAndRegion(parts, knownZip));
+	const zip = isContradicted ? undefined : knownZip;
 	const town = inState ?? townAtEnd(towns, words, commas, zip?.state);
 
 	const streets = [town?.before, zip?.state === state && beforeState, words, ...parts];

@@ -6,7 +6,8 @@ import { processImport } from "./processImport.js";
 import { runImportWorker } from "./runImportWorker.js";
 
 // Each import takes a child process, and each that saves takes two connections.
-const [limitPreviews, limitSaves] = [pLimit(2), pLimit(2)];
+const limitPreviews = pLimit(2);
+const limitSaves = pLimit(2);
 
 async function importUpload(scope, upload, options) {
 	const bytes = await upload.read();
@@ -17,5 +18,7 @@ async function importUpload(scope, upload, options) {
 }
 
 /** Imports a spooled `upload`. See `processImport` for `options` and the result. */
-export const runImport = (scope, upload, options) =>
-	(options.dryRun ? limitPreviews : limitSaves)(importUpload, scope, upload, options);
+export function runImport(scope, upload, options) {
+	const limitConcurrency = options.dryRun ? limitPreviews : limitSaves;
+	return limitConcurrency(importUpload, scope, upload, options);
+}

@@ -43,17 +43,17 @@ export async function planLoads(scope, loads, questions, { policy: chosen }) {
 	const references = new Set(loads.map(load => load.values?.reference));
 	await matchFacilities(scope, questions, loads);
 
-	function planAgainst(load, stored) {
+	function buildPlan(load, stored) {
 		const known = { ...load, stored };
 		const people = { driver: matchDriver(known), customer: matchCustomer(known) };
 		return { ...people, id: stored?.id, ...planLoad({ ...known, ...people }, policies) };
 	}
 
 	function planRecord(load, stored) {
-		const plan = planAgainst(load, stored);
+		const plan = buildPlan(load, stored);
 		if (!plan.changes?.length || isEditable(stored)) return plan;
 		// A cancelled load's own row is unchanged. Only a row that differs from it is a new booking.
-		if (stored.status === "cancelled") return { ...planAgainst(load), isRebooked: true };
+		if (stored.status === "cancelled") return { ...buildPlan(load), isRebooked: true };
 		throw cellFault(
 			load.cells.reference,
 			`is ${stored.status}, so it can no longer be edited. The file changes its ${plan.changes.join(", ")}.`,

@@ -20,7 +20,7 @@ async function planImport(scope, file, request) {
 	return { kind, ...file, questions, ...(await KINDS[kind].plan(scope, file.records, questions, request)) };
 }
 
-/** A batch is one transaction. If a load has moved on since it was planned, the others go in without it. */
+/** Saves `records` in one transaction. On a Refusal, retries each separately and sets `fault` on those refused. */
 async function saveBatch(scope, save, records) {
 	try {
 		await scope.transaction(async tx => {
@@ -48,7 +48,7 @@ async function savePlan(scope, { kind, records }) {
 }
 
 /** Serializes a company's imports across processes. The outer transaction only holds the advisory lock. */
-const planAndSave = (scope, file, request) =>
+const planAndSaveImport = (scope, file, request) =>
 	scope.transaction(async tx => {
 		await tx.select("SELECT pg_advisory_xact_lock(hashtext('import'), hashtext($1))", [
 			scope.actor.companyId,
@@ -67,5 +67,5 @@ export async function processImport(scope, file, request) {
 	if (request.withCells) return tabulateRefusedRows(await planImport(scope, file, request));
 	if (request.dryRun) return summarizeImport(await planImport(scope, file, request));
 	if (file.missing) throw badField("file", `${file.missing} Give it a usual heading, or send a mapping.`);
-	return summarizeImport(await planAndSave(scope, file, request));
+	return summarizeImport(await planAndSaveImport(scope, file, request));
 }

@@ -1,7 +1,7 @@
 import { fork } from "node:child_process";
 import { once } from "node:events";
 import { text } from "node:stream/consumers";
-import { Refusal, tooLarge } from "../../errors.js";
+import { deserializeRefusal, tooLarge } from "../../errors.js";
 
 const WORKER_URL = new URL("../../workers/import.worker.js", import.meta.url);
 const HEAP_LIMIT_MB = 280;
@@ -16,8 +16,14 @@ export async function runImportWorker(task, onBroadcast) {
 		serialization: "advanced",
 		stdio: ["ignore", "ignore", "pipe", "ipc"],
 	});
+	// Rejects if the fork fails, as with EMFILE. An "error" event with no listener would terminate the server.
+	await once(child, "spawn");
+
 	let reply;
-	child.on("message", message => (message.broadcast ? onBroadcast(...message.broadcast) : (reply = message)));
+	child.on("message", message => {
+		if (message.broadcast) onBroadcast(...message.broadcast);
+		else reply = message;
+	});
 	child.send(task);
 	const [[exitCode, signal], stderr] = await Promise.all([once(child, "close"), text(child.stderr)]);
 	if (stderr.includes("heap out of memory"))
@@ -25,6 +31,6 @@ export async function runImportWorker(task, onBroadcast) {
 			"The file holds too much to import at once. Split it, or remove unused columns and sheets.",
 		);
 	if (!reply) throw new Error(`The import worker exited with ${signal ?? exitCode}: ${stderr}`);
-	if (reply.refusal) throw new Refusal(reply.refusal.status, reply.refusal.message, reply.refusal);
+	if (reply.refusal) throw deserializeRefusal(reply.refusal);
 	return reply;
 }

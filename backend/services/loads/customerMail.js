@@ -8,9 +8,8 @@ import { deliverMail } from "../mailService.js";
 export async function deliverCustomerMail(scope, message, { contactEmail, copiedTo, saveCopiedTo }) {
 	const cc = [message.to, copiedTo].includes(contactEmail) ? null : contactEmail;
 	const rejectedErrors = await deliverMail(scope, { ...message, cc });
-	const [toError, ccError] = [message.to, cc].map(address =>
-		rejectedErrors.find(({ recipient }) => recipient === address),
-	);
+	const toError = rejectedErrors.find(error => error.recipient === message.to);
+	const ccError = rejectedErrors.find(error => error.recipient === cc);
 	if (cc && !ccError) await saveCopiedTo(cc);
 	if (toError) throw toError;
 	return ccError ? cc : null;

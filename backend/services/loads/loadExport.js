@@ -61,7 +61,7 @@ const STOP_COLUMNS = {
 
 const COLUMNS_BY_TABLE = { loads: LOAD_COLUMNS, stops: STOP_COLUMNS };
 
-// A page this small is garbage before the next young collection, so the heap does not grow during an export.
+// A page this small is freed by a young-generation collection, so the heap does not grow during an export.
 const PAGE_SIZE = 40;
 
 async function* readLoadPages(scope, filter) {

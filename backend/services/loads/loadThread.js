@@ -8,6 +8,7 @@ import { requireMailer } from "../mailService.js";
  * Message-ID: a mail that is sent again after a crash then shows once.
  */
 export function getThreadHeaders(load, companyName, mailId) {
+	// MAIL_FROM may be unset on a server with no mailer.
 	requireMailer();
 	const [{ address }] = addressparser(runtime.settings.MAIL_FROM);
 	const messageId = id => `<${id}@${address.split("@").at(-1)}>`;

@@ -50,7 +50,8 @@ async function mailNotice(scope, load, { id, stopId, kind, copiedTo }) {
 		saveCopiedTo: address => scope.notices.update({ copiedTo: address }, { id }),
 	});
 	if (rejectedCopy) return { recipient: to, note: `The mail server refused the copy to ${rejectedCopy}.` };
-	return { recipient: [...new Set([to, load.contactEmail ?? to])].join(", "), note: null };
+	const hasCopy = load.contactEmail && load.contactEmail !== to;
+	return { recipient: hasCopy ? `${to}, ${load.contactEmail}` : to, note: null };
 }
 
 function reasonFor(error) {

@@ -24,10 +24,9 @@ const runApproveCommand = (...args) =>
 		cwd: tmpdir(),
 	});
 
-test("over its quota, a company gets 413 for each request that adds data, and no file stays", async () => {
+test("over its quota, a company gets 413 for each request that adds data", async () => {
 	const { dispatcher, driver, loadInput, ids } = await furnishedCarrier(url);
 	await addUsage(dispatcher, QUOTA_BYTES);
-	const fileCount = photoStore.files.size;
 	for (const [method, path, body, client = dispatcher] of [
 		["POST", "/loads", loadInput()],
 		["POST", "/facilities", MAGNOLIA],
@@ -45,14 +44,28 @@ test("over its quota, a company gets 413 for each request that adds data, and no
 		assert.equal(response.status, 413, path);
 		assert.match(response.body.message, /operator to approve/);
 	}
+});
+
+test("a packet or photo that the quota refuses leaves no stored file", async () => {
+	const { dispatcher, driver, ids } = await furnishedCarrier(url);
+	await addUsage(dispatcher, QUOTA_BYTES);
+	const fileCount = photoStore.files.size;
+	await dispatcher.send("POST", `/claims/${ids.claimId}/mark-sent`);
+	await driver.send("POST", "/documents", await photoForm({ id: ids.stopId }));
 	assert.equal(photoStore.files.size, fileCount);
 });
 
-test("over its quota, a company's driver still signs in and records events", async () => {
+test("over its quota, a company's driver still signs in", async () => {
+	const { driver } = await newCarrier(url);
+	await addUsage(driver, QUOTA_BYTES);
+	const credentials = { email: driver.user.email, password: driver.password };
+	assert.equal((await nobody.send("POST", "/auth/signin", credentials)).status, 200);
+});
+
+test("over its quota, a company's driver still records events", async () => {
 	const { driver, assign, visit } = await newCarrier(url);
 	const { stops } = await assign();
 	await addUsage(driver, QUOTA_BYTES);
-	await nobody.post("/auth/signin", { email: driver.user.email, password: driver.password });
 	assert.equal((await visit(stops[0], minutesAgo(127), minutesAgo(0))).detentionCentsTotal, 1500);
 });
 
@@ -77,11 +90,17 @@ test("unapproved companies share four times one company's quota", async () => {
 	assert.equal((await createCompany()).status, 413);
 });
 
-test("the approve command lifts a company's quota, and --revoke restores it", async () => {
+test("the approve command lifts a company's quota", async () => {
 	const { dispatcher, loadInput } = await newCarrier(url);
 	await addUsage(dispatcher, QUOTA_BYTES);
 	await runApproveCommand(dispatcher.user.email.toUpperCase());
 	assert.equal((await dispatcher.send("POST", "/loads", loadInput())).status, 201);
+});
+
+test("the approve command with --revoke restores a company's quota", async () => {
+	const { dispatcher, loadInput } = await newCarrier(url);
+	await addUsage(dispatcher, QUOTA_BYTES);
+	await sql("UPDATE companies SET approved = true WHERE id = $1", [dispatcher.user.companyId]);
 	await runApproveCommand("--revoke", dispatcher.user.email);
 	assert.equal((await dispatcher.send("POST", "/loads", loadInput())).status, 413);
 });

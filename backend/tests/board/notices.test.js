@@ -126,13 +126,22 @@ test("a mail that keeps failing is shown, and can be tried again", async () => {
 	assert.equal((await dispatcher.send("POST", `/notices/${failure.id}/retry`)).status, 409);
 });
 
-test("a notice fails if the customer's address is rejected, and its retries don't repeat the contact's copy", async () => {
+async function createRejectedNotice() {
 	const customer = await addCustomer();
 	const contactEmail = newLogin().email;
 	mailbox.rejectedRecipients.add(customer.email);
 	const load = await truckOnSite(130, customer, { contactEmail });
 	await logBecomes(load, "started failed");
+	return { customer, contactEmail, load };
+}
 
+test("a notice fails if the customer's address is rejected, even when the contact's is accepted", async () => {
+	const { contactEmail, load } = await createRejectedNotice();
+	assert.deepEqual([await logOf(load), mailbox.to(contactEmail).length], ["started failed", 1]);
+});
+
+test("a notice's retries don't repeat the contact's copy", async () => {
+	const { customer, contactEmail, load } = await createRejectedNotice();
 	mailbox.rejectedRecipients.clear();
 	await logBecomes(load, "started sent");
 	assert.deepEqual([mailbox.to(customer.email).length, mailbox.to(contactEmail).length], [1, 1]);

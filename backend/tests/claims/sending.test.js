@@ -120,10 +120,19 @@ test("the first page has the carrier, where to pay and the working, in Latin and
 	);
 });
 
-test("the packet transliterates characters that its font lacks, and omits emoji", async () => {
+async function renderFirstPage(companyName) {
 	const { dispatcher, draft, pdf } = await newClaimant(server.url);
-	await dispatcher.patch("/company", { name: "🚚 深圳 Freight 👍🏽 Inc" });
-	assert.match((await pdfPages(await pdf(await draft())))[0], /^\s?ShenZhen Freight Inc/);
+	await dispatcher.patch("/company", { name: companyName });
+	const [firstPage] = await pdfPages(await pdf(await draft()));
+	return firstPage;
+}
+
+test("the packet transliterates characters that its font lacks", async () => {
+	assert.match(await renderFirstPage("深圳 Freight Inc"), /^ShenZhen Freight Inc/);
+});
+
+test("the packet omits emoji", async () => {
+	assert.match(await renderFirstPage("🚚 Ridgeway Freight 👍🏽 Inc"), /^\s?Ridgeway Freight Inc/);
 });
 
 test("20 photos of pure noise still fit a 10 MB mail", async () => {

@@ -17,10 +17,14 @@ test("a null radiusM takes the default", async () => {
 	assert.equal((await dispatcher.post("/facilities", { ...MAGNOLIA, radiusM: null })).radiusM, 300);
 });
 
-test("a load and an event with a null id get generated ids", async () => {
-	const { stops } = await assign({ id: null });
-	const { id, events } = await step(stops[0], "arrive", minutesAgo(5), { id: null });
-	assert.deepEqual([id.length, events[0].id.length], [36, 36]);
+test("a load with a null id gets a generated id", async () => {
+	assert.equal((await assign({ id: null })).id.length, 36);
+});
+
+test("an event with a null id gets a generated id", async () => {
+	const { stops } = await assign();
+	const { events } = await step(stops[0], "arrive", minutesAgo(5), { id: null });
+	assert.equal(events[0].id.length, 36);
 });
 
 test("blank query parameters are ignored", async () => {

@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { readFile } from "node:fs/promises";
 import { test } from "node:test";
 import writeExcelFile from "write-excel-file/node";
 import { readWorkbook } from "../../services/imports/reading/readWorkbook.js";
@@ -31,5 +32,14 @@ test("a cell merged down applies to each of its rows", async () => {
 		["Northline", "A"],
 		["Northline", "B"],
 		["", "C"],
+	]);
+});
+
+test("a chart sheet with a worksheet's file name does not change how the worksheet is read", async () => {
+	// Both sheets are named sheet1.xml. In the worksheet, A1:A2 is merged and B1 is a formula error.
+	const [{ grid }] = await readWorkbook(await readFile(new URL("chartSheet.xlsx", import.meta.url)));
+	assert.deepEqual(grid, [
+		["1", "#ERROR!", "3"],
+		["1", "", "4"],
 	]);
 });

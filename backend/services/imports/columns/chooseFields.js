@@ -3,7 +3,7 @@ import { splitField } from "@docktally/rules/importFields";
 import { badField } from "../../../errors.js";
 import { shortened } from "../RowFault.js";
 import { guessFields } from "./guessFields.js";
-import { EVENT_WORDS, OTHER_MATTERS } from "./headingWords.js";
+import { DETENTION_TERM_WORDS, EVENT_WORDS, OTHER_MATTERS } from "./headingWords.js";
 import { readHeading } from "./readHeading.js";
 import { commonKind } from "./valueKinds.js";
 
@@ -17,17 +17,20 @@ function samplesOf(rows, index) {
 	return samples;
 }
 
-/** Names what an unused column seems to hold, if the import would be wrong without it. */
-function detectOverlooked(importKind, { heading, samples }, fields) {
-	const [{ key, slot }, valueKind] = [readHeading(heading), commonKind(samples)];
-	const isUsed = (...names) =>
-		fields.some(field => names.some(name => (slot ? field === `${slot}.${name}` : field?.endsWith(name))));
+/** Returns "addresses", "detention terms" or "appointments" if an unmapped column appears to hold them. */
+function detectOverlookedContent(importKind, { heading, samples }, fields) {
+	const { key, slot } = readHeading(heading);
+	const valueKind = commonKind(samples);
+	const isMapped = name => fields.some(field => (slot ? field === `${slot}.${name}` : field?.endsWith(name)));
+
 	if (["address", "town"].includes(valueKind) && !OTHER_MATTERS.test(key))
-		return importKind === "facilities" && isUsed("address") ? undefined : "addresses";
+		return importKind === "facilities" && isMapped("address") ? undefined : "addresses";
 	if (importKind !== "loads") return undefined;
-	if (/detention(?!$|dollars|minutes|total|amount)|freetime/.test(key)) return "detention terms";
+	if (DETENTION_TERM_WORDS.test(key)) return "detention terms";
+
 	const hasTimes = ["date", "time"].includes(valueKind) && samples.some(sample => sample.includes(":"));
-	return hasTimes && !isUsed("time", valueKind) && !EVENT_WORDS.test(key) ? "appointments" : undefined;
+	const hasAppointmentColumn = isMapped("time") || isMapped(valueKind);
+	return hasTimes && !hasAppointmentColumn && !EVENT_WORDS.test(key) ? "appointments" : undefined;
 }
 
 function applyMapping(fields, headings, mapping) {
@@ -66,7 +69,7 @@ export function chooseFields(kind, table, mapping, layouts) {
 			overlooked:
 				fields[index] || remembered || heading in mapping
 					? undefined
-					: detectOverlooked(kind, { heading, samples }, fields),
+					: detectOverlookedContent(kind, { heading, samples }, fields),
 		})),
 	};
 }

@@ -72,7 +72,7 @@ export function guessFields(importKind, table) {
 		// A column that names its stop, and has values, comes before one that doesn't.
 		const handicap = (slot === slots[at] ? 0 : 4) + (kind === "blank" ? 4 : 0);
 		for (const { field, rank } of candidates) {
-			// Beside an appointment, "Arrival time" is when the truck came.
+			// If the stop has an appointment column, "Arrival time" is the actual arrival.
 			if (field === "time" && isArrival(key) && slotsWithAppointment.includes(slots[at])) continue;
 			const ownField = importKind === "facilities" && field === "savedName" ? "name" : field;
 			offers.push({ index, field: joinField(slots[at], ownField), rank: rank + handicap });

@@ -112,6 +112,9 @@ export const PLAN_WORDS = /sched|plan|request|target|promis|ready|due|must|by$/;
 export const APPOINTMENT_WORDS = /appt|appointment|window/;
 export const END_WORDS = /end(?!er|or|ar)|until|late|close/;
 
+/** Headings of detention terms. Those of computed totals are excluded. */
+export const DETENTION_TERM_WORDS = /detention(?!$|dollars|minutes|total|amount)|freetime/;
+
 /** Dates and times of events, which are never an appointment. */
 export const EVENT_WORDS =
 	/actual|arrived|depart|check|creat|updat|modif|chang|confirm|made|book|invoice|paid/;

@@ -1,5 +1,5 @@
 import { facilityBody } from "../../../schemas/facilitySchemas.js";
-import { timeZonesAt } from "../../facilities/timeZones.js";
+import { findTimeZones } from "../../facilities/timeZones.js";
 import { locateAddresses } from "../../geocode/locateAddresses.js";
 import { cellFault } from "../RowFault.js";
 import { validateRow } from "../validateRow.js";
@@ -17,7 +17,7 @@ export async function placeNewFacilities(scope, facilities) {
 /** Appointments are read in a facility's zone before the facility is saved. */
 export async function zoneNewFacilities(facilities) {
 	const pinned = facilities.filter(facility => facility.isNew && facility.lat !== undefined);
-	const zones = await timeZonesAt(pinned);
+	const zones = await findTimeZones(pinned);
 	pinned.forEach((facility, index) => (facility.timeZone = zones[index]));
 }
 

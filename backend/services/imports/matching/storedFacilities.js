@@ -8,7 +8,9 @@ const getCoarseKeys = ({ name, address }) => [nameKey(name), shortWords(address)
 /** The company's facilities that could match one of `places`, and those whose ids are in `answerIds`. */
 export async function findRelevantFacilities(scope, places, answerIds) {
 	const fileKeys = new Set();
-	await inBatches(places, batch => batch.flatMap(getCoarseKeys).forEach(key => fileKeys.add(key)));
+	await inBatches(places, batch => {
+		for (const key of batch.flatMap(getCoarseKeys)) fileKeys.add(key);
+	});
 	const isRelevant = facility =>
 		answerIds.has(facility.id) || getCoarseKeys(facility).some(key => fileKeys.has(key));
 
@@ -16,5 +18,5 @@ export async function findRelevantFacilities(scope, places, answerIds) {
 	const facilities = await scope.facilities.findAll({ ...options, attributes: ["id", "name", "address"] });
 	const ids = await inBatches(facilities, batch => batch.filter(isRelevant).map(facility => facility.id));
 	const attributes = { exclude: ["companyId", "searchText"] };
-	return inBatches(ids, id => scope.facilities.findAll({ ...options, attributes, where: { id } }));
+	return inBatches(ids, batch => scope.facilities.findAll({ ...options, attributes, where: { id: batch } }));
 }

@@ -31,11 +31,12 @@ export async function createLoadMatcher(scope, questions, loads, allReferences) 
 	return function match({ values: { reference }, cells }) {
 		const found = candidatesByReference.get(reference);
 		const exact = found.find(candidate => candidate.isExact);
-		// Saving a CSV file from Excel drops leading zeros, which would otherwise duplicate every load.
-		const candidates = found
-			.map(({ load }) => load)
-			.filter(load => /^[1-9]\d*$/.test(reference) && !allReferences.has(load.reference));
-		if (exact || !candidates.length) return exact?.load;
+		if (exact) return exact.load;
+
+		// Saving a CSV file from Excel drops a number's leading zeros, which would otherwise duplicate every load.
+		if (!/^[1-9]\d*$/.test(reference)) return undefined;
+		const candidates = found.map(({ load }) => load).filter(load => !allReferences.has(load.reference));
+		if (!candidates.length) return undefined;
 		const among = answersAmong("load", candidates, load => dotted(load.reference, laneLabel(load)));
 		return questions.ask(among, {
 			subject: reference,

@@ -37,11 +37,8 @@ function findHeadings(rows) {
 	if (score >= 2) return { score, at: scores.indexOf(score), headed: true };
 	const fullest = Math.max(...top.map(filledCount));
 	const at = top.findIndex(row => filledCount(row) > fullest / 2);
-	return {
-		score,
-		at,
-		headed: !top[at].cells.some(cell => looksLikeData(cell) || (!score && /^[\d.]+$/.test(cell))),
-	};
+	const isDataCell = cell => looksLikeData(cell) || (score === 0 && /^[\d.]+$/.test(cell));
+	return { score, at, headed: !top[at].cells.some(isDataCell) };
 }
 
 /** Puts a row of groups, such as "Pickup" merged across its columns, in front of the headings below it. */

@@ -66,7 +66,8 @@ const readablePlaces = (rows, slots) =>
 		.filter(place => place.name);
 
 function checkStopCount(rows, slots) {
-	if (rows.reduce((sum, row) => sum + countStops(row, slots), 0) <= IMPORT_MAX.stops) return;
+	const stopCount = rows.reduce((sum, row) => sum + countStops(row, slots), 0);
+	if (stopCount <= IMPORT_MAX.stops) return;
 	throw tooLarge(
 		`The file has over ${formatCount(IMPORT_MAX.stops, "stop")}. Split it, and import each part.`,
 	);

@@ -56,14 +56,15 @@ function readDelimited(decoded) {
 	const text = written.slice(hint.length).replace(/([,;|\t]) +"(?!"[^,;|\t\n])/g, '$1"');
 
 	const rows = [];
-	let [number, previousWidth] = [0, 0];
+	let number = 0;
+	let previousWidth = 0;
 	Papa.parse(text, {
 		delimiter: delimiter ?? separatorOf(text),
 		newline: "\n",
 		fastMode: false,
 		step({ data, errors }) {
 			number += 1;
-			// An unescaped quote, as in "Flying "J" Rd", is harmless if it swallowed no separator or line end.
+			// An unescaped quote, as in "Flying "J" Rd", is accepted if its cell consumed no delimiter or newline.
 			const isIntact = data.length === previousWidth && !data.some(cell => cell.includes("\n"));
 			previousWidth = data.length;
 			if (errors.some(({ code }) => code !== "InvalidQuotes" || !isIntact))

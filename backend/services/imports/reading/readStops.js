@@ -34,23 +34,28 @@ function orderStopRows(stops) {
 }
 
 /** Joins the stops of a load's own row with the extra pickups and deliveries of its continuation rows. */
-function joinLoadRows(rows, [ownStops, ...laterStops]) {
-	const isContinuation = index => !rows[index + 1].text("reference");
-	if (
-		laterStops.some(
-			(stops, index) => !isContinuation(index) && serializeStops(stops) !== serializeStops(ownStops),
-		)
-	) {
-		throw cellFault(
-			rows[0].cell("reference"),
-			"is on several rows with different stops. Keep one, or use a row for each stop.",
-		);
+function joinLoadRows(rows, stopsByRow) {
+	const [ownStops] = stopsByRow;
+	const extraStops = [];
+	for (let index = 1; index < rows.length; index++) {
+		const isContinuation = !rows[index].text("reference");
+		if (isContinuation) {
+			extraStops.push(...stopsByRow[index]);
+		} else if (serializeStops(stopsByRow[index]) !== serializeStops(ownStops)) {
+			throw cellFault(
+				rows[0].cell("reference"),
+				"is on several rows with different stops. Keep one, or use a row for each stop.",
+			);
+		}
 	}
-	const extraStops = laterStops.filter((_, index) => isContinuation(index)).flat();
 	const isPickup = stop => stop.type === "pickup";
-	return ownStops
-		.toSpliced(ownStops.findLastIndex(isPickup) + 1, 0, ...extraStops.filter(isPickup))
-		.concat(extraStops.filter(stop => !isPickup(stop)));
+	const pickupEndIndex = ownStops.findLastIndex(isPickup) + 1;
+	return [
+		...ownStops.slice(0, pickupEndIndex),
+		...extraStops.filter(isPickup),
+		...ownStops.slice(pickupEndIndex),
+		...extraStops.filter(stop => !isPickup(stop)),
+	];
 }
 
 /** The stops of one load's `rows`, in driving order. With no types, the first is the pickup. */

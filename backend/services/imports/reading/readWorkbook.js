@@ -24,8 +24,12 @@ function formatCell(value, format = "") {
 /** A cell merged down several rows, such as a day's date, applies to each of them. */
 function fillMergedRows(grid, [first, last = first]) {
 	const value = grid[first.row]?.[first.column];
-	for (let row = first.row + 1; value && row <= last.row && grid[row]?.[first.column] === ""; row++)
-		if (grid[row].some(Boolean)) grid[row][first.column] = value;
+	if (!value) return;
+	for (let row = first.row + 1; row <= last.row; row++) {
+		const cells = grid[row];
+		if (cells?.[first.column] !== "") return;
+		if (cells.some(Boolean)) cells[first.column] = value;
+	}
 }
 
 function buildGrid(data, { styles, errors, merges }, formats) {

@@ -12,6 +12,8 @@ const MAX_UNPACKED_BYTES = 5 * IMPORT_MAX.bytes;
 const MAX_CELLS = 5_000_000;
 // The only built-in number format that shows both a date and a time.
 const DATE_TIME_FORMAT = ["22", "m/d/yy h:mm"];
+// Chart sheets are excluded because their file names, such as sheet1.xml, collide with those of worksheets.
+const SCANNED_ENTRY = /^xl\/(?!sharedStrings|chartsheets\/|\w+\/\w+\/).*\.xml(\.rels)?$/;
 
 const createSizeError = () =>
 	tooLarge("This workbook is too large once unpacked. Save the rows that you need as CSV.");
@@ -20,7 +22,7 @@ const createSizeError = () =>
 function parseAddress(address) {
 	const [, letters, digits] = /^([A-Z]+)(\d+)$/.exec(address);
 	const columnNumber = [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
-	return { row: digits - 1, column: columnNumber - 1 };
+	return { row: Number(digits) - 1, column: columnNumber - 1 };
 }
 
 /** Calls `handlers[name]` with the attributes of each XML element in `stream`, ignoring namespace prefixes. */
@@ -34,12 +36,17 @@ function scanXml(stream, handlers) {
 }
 
 function createSheetHandlers(sheet) {
-	let [cell, filledRowCount] = [{}, 0];
+	let cell = {};
+	let filledRowCount = 0;
 	function recordValue() {
 		if (!cell.r) return;
 		const { row, column } = parseAddress(cell.r);
-		if (!sheet.styles[row] && ++filledRowCount > MOST_FILLED_ROWS) throw tooManyRows();
-		(sheet.styles[row] ??= [])[column] = Number(cell.s ?? 0);
+		if (!sheet.styles[row]) {
+			sheet.styles[row] = [];
+			filledRowCount += 1;
+			if (filledRowCount > MOST_FILLED_ROWS) throw tooManyRows();
+		}
+		sheet.styles[row][column] = Number(cell.s ?? 0);
 		if (cell.t === "e") sheet.errors.add(`${row},${column}`);
 		sheet.width = Math.max(sheet.width, column + 1);
 		sheet.height = Math.max(sheet.height, row + 1);
@@ -57,11 +64,14 @@ function createWorkbookHandlers({ tabs, fileNames, formats }) {
 	let isInCellStyles = false;
 	return {
 		sheet: attributes => tabs.push(attributes),
-		Relationship: ({ Id, Type, Target }) =>
-			Type.endsWith("/worksheet") && fileNames.set(Id, basename(Target)),
+		Relationship({ Id, Type, Target }) {
+			if (Type.endsWith("/worksheet")) fileNames.set(Id, basename(Target));
+		},
 		numFmt: ({ numFmtId, formatCode }) => formatCodes.set(numFmtId, formatCode),
 		cellXfs: () => (isInCellStyles = true),
-		xf: ({ numFmtId }) => isInCellStyles && formats.push(formatCodes.get(numFmtId)),
+		xf({ numFmtId }) {
+			if (isInCellStyles) formats.push(formatCodes.get(numFmtId));
+		},
 	};
 }
 
@@ -73,12 +83,13 @@ export async function surveyWorkbook(bytes) {
 	const archive = await yauzl.fromBufferPromise(bytes);
 	const workbook = { tabs: [], fileNames: new Map(), formats: [] };
 	const sheetsByFileName = new Map();
-	let [byteCount, cellCount] = [0, 0];
+	let byteCount = 0;
+	let cellCount = 0;
 	for await (const entry of archive.eachEntry()) {
 		// yauzl fails on an entry that is longer than it declares.
 		byteCount += entry.uncompressedSize;
 		if (byteCount > MAX_UNPACKED_BYTES) throw createSizeError();
-		if (/^xl\/(?!sharedStrings|\w+\/\w+\/).*\.xml(\.rels)?$/.test(entry.fileName)) {
+		if (SCANNED_ENTRY.test(entry.fileName)) {
 			const sheet = { styles: [], errors: new Set(), merges: [], width: 0, height: 0 };
 			const stream = await archive.openReadStreamPromise(entry);
 			await scanXml(stream, { ...createWorkbookHandlers(workbook), ...createSheetHandlers(sheet) });

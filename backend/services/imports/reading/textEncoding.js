@@ -19,14 +19,14 @@ export function decodeText(bytes) {
 	if (/\0.\0.\0/.test(text.slice(0, 10)))
 		throw badField("file", `This is not text that can be read. ${ADVICE}`);
 	if (isValidUtf8 || /^UTF-(16|32)/.test(detected)) return { text };
-	// The á and ü of MS-DOS become invisible characters, which would otherwise be tidied into spaces.
+	// The á and ü of MS-DOS become invisible characters, which would otherwise be normalized to spaces.
 	return {
 		text: text.replace(/(?<=[a-z])\u00A0(?=[a-z])|[\u0080-\u009F]/g, "\uFFFD"),
 		isLegacyEncoding: true,
 	};
 }
 
-/** chardet can't tell code pages apart by a few names, so a wrong one is caught in the columns that are used. */
+/** Throws a 400 if a mapped column has mojibake. chardet cannot identify a code page from a few names. */
 export function checkAccents(columns, rows) {
 	for (const { number, cells } of rows) {
 		const index = cells.findIndex((cell, column) => columns[column]?.field && MOJIBAKE.test(cell));
