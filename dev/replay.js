@@ -7,7 +7,7 @@ import { scoreTracks } from "./scoreTracks.js";
 
 const options = { thin: { type: "string" }, score: { type: "boolean" } };
 const { values, positionals } = parseArgs({ allowPositionals: true, options });
-const eventDelayMs = values.thin && values.thin * MINUTE;
+const eventDelayMs = values.thin === undefined ? undefined : Number(values.thin) * MINUTE;
 
 function exitWithError(message) {
 	console.error(message);
@@ -15,6 +15,7 @@ function exitWithError(message) {
 }
 
 const path = positionals[0] ?? exitWithError("Usage: npm run replay -- FILE [--thin MINUTES_LATE] [--score]");
+if (Number.isNaN(eventDelayMs)) exitWithError(`--thin must be a number of minutes, but is "${values.thin}".`);
 const file = await open(path).catch(error => exitWithError(error.message));
 const results = [];
 let lineNumber = 0;

@@ -2,16 +2,19 @@ import { SECOND, toMs } from "@docktally/rules/units";
 
 const TOLERANCE_MS = 120 * SECOND;
 
-const isClose = (actual, expected) =>
-	expected && actual ? Math.abs(toMs(actual) - toMs(expected)) <= TOLERANCE_MS : actual === expected;
+function isWithinTolerance(actual, expected) {
+	if (!actual || !expected) return actual === expected;
+	return Math.abs(toMs(actual) - toMs(expected)) <= TOLERANCE_MS;
+}
 
-const isCorrect = ({ actual, expected }) =>
-	isClose(actual.arrivedAt, expected.arrivedAt) && isClose(actual.departedAt, expected.departedAt);
+const hasCorrectTimes = ({ actual, expected }) =>
+	isWithinTolerance(actual.arrivedAt, expected.arrivedAt) &&
+	isWithinTolerance(actual.departedAt, expected.departedAt);
 
 const getDurationMs = ({ arrivedAt, departedAt }) => toMs(departedAt) - toMs(arrivedAt);
 
 const hasCorrectDuration = ({ actual, expected }) =>
-	Math.abs(getDurationMs(actual) - getDurationMs(expected)) <= TOLERANCE_MS;
+	Boolean(actual.arrivedAt) && Math.abs(getDurationMs(actual) - getDurationMs(expected)) <= TOLERANCE_MS;
 
 /** Counts the `results`, each `{actual, expected}`, for the table in docs/tracking.md. */
 export function scoreTracks(results) {
@@ -20,8 +23,8 @@ export function scoreTracks(results) {
 	const formatShare = (tracks, predicate) => `${tracks.filter(predicate).length}/${tracks.length}`;
 	return {
 		visitsFound: formatShare(visits, ({ actual }) => actual.arrivedAt),
-		timesCorrect: formatShare(visits, isCorrect),
+		timesCorrect: formatShare(visits, hasCorrectTimes),
 		durationCorrect: formatShare(visits, hasCorrectDuration),
-		passesIgnored: formatShare(passes, isCorrect),
+		passesIgnored: formatShare(passes, hasCorrectTimes),
 	};
 }

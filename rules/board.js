@@ -27,8 +27,8 @@ export function runningDetention(loads, now) {
 export function brokerState(load, now) {
 	const stop = currentStop(load);
 	const unsent = getCustomerNotices(load, stop).find(notice => !notice.sentAt);
-	const toldAt = getFirstNoticeTime(load, stop);
-	if (toldAt) return { state: "told", at: toldAt };
+	const firstNoticeAt = getFirstNoticeTime(load, stop);
+	if (firstNoticeAt) return { state: "told", at: firstNoticeAt };
 	if (unsent) return { state: unsent.status === "failed" ? "failed" : "sending" };
 	const [next] = noticePlan({ ...load, stops: [stop] }, now);
 	if (!next) return { state: untoldDetention(load)?.from <= now ? "toCall" : "untold" };

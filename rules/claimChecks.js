@@ -19,10 +19,10 @@ export const stepAt = (load, stop, kind) =>
 
 function checkPunctuality(load, stop) {
 	if (!stop.appointmentAt) return { ...pass("No appointment to be late for"), packetLabel: null };
-	const late = getMinutesLate(stop);
-	if (!late) return pass("On time for the appointment");
-	const label = `Arrived ${formatMinutes(late)} late`;
-	return late <= load.policy.lateGraceMinutes ? pass(`${label}, which the terms allow`) : gap(label);
+	const minutesLate = getMinutesLate(stop);
+	if (!minutesLate) return pass("On time for the appointment");
+	const label = `Arrived ${formatMinutes(minutesLate)} late`;
+	return minutesLate <= load.policy.lateGraceMinutes ? pass(`${label}, which the terms allow`) : gap(label);
 }
 
 function byGps(load, stop) {
@@ -34,9 +34,9 @@ function byGps(load, stop) {
 }
 
 function checkNoticeTime(load, stop) {
-	const toldAt = getFirstNoticeTime(load, stop);
-	if (!toldAt) return gap("Not told about the detention");
-	const minutes = Math.round((stopClock(load, stop).freeEndsAt - toMs(toldAt)) / MINUTE);
+	const firstNoticeAt = getFirstNoticeTime(load, stop);
+	if (!firstNoticeAt) return gap("Not told about the detention");
+	const minutes = Math.round((stopClock(load, stop).freeEndsAt - toMs(firstNoticeAt)) / MINUTE);
 	if (minutes < 0) return gap(`Told ${formatMinutes(-minutes)} after detention began`);
 	const timing = minutes ? `${formatMinutes(minutes)} before detention` : "as detention began";
 	return { ...pass(`Told ${timing}`), packetLabel: `You were notified ${timing}` };

@@ -133,4 +133,4 @@ export const moveChanges = (claim, move) => ({
 });
 
 /** The latest payment among a claim's entries that has not been undone. */
-export const lastStandingPayment = entries => getEffectivePayments(entries).at(-1);
+export const getLastEffectivePayment = entries => getEffectivePayments(entries).at(-1);

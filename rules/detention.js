@@ -65,9 +65,9 @@ function priceStop(policy, stop, endAt, loadCapLeft) {
 	const { startAt, from } = clockStart(policy, stop);
 	const price = { ...nothing, startAt, freeEndsAt: startAt + policy.freeMinutes * MINUTE };
 	const { lateGraceMinutes = Infinity, maxCentsPerStop = Infinity, layover } = policy;
-	const late = getMinutesLate(stop);
-	if (late > lateGraceMinutes) {
-		const label = `${formatMinutes(late)} late, where the terms allow ${formatMinutes(lateGraceMinutes)}`;
+	const minutesLate = getMinutesLate(stop);
+	if (minutesLate > lateGraceMinutes) {
+		const label = `${formatMinutes(minutesLate)} late, where the terms allow ${formatMinutes(lateGraceMinutes)}`;
 		steps.push({ label, value: formatMoney(0) });
 		return { ...price, forfeited: true };
 	}

@@ -55,8 +55,11 @@ const interpretAsUtc = ({ year, month, day, hours = 0, minutes = 0 }) =>
 export function fromWallClock(wallClock, timeZone) {
 	const localMs = interpretAsUtc(wallClock);
 	const getOffsetMs = time => interpretAsUtc(toWallClock(time, timeZone)) - time;
-	const offsets = [localMs - DAY, localMs + DAY].map(getOffsetMs);
-	return toIso(localMs - (offsets.find(offset => getOffsetMs(localMs - offset) === offset) ?? offsets[0]));
+	const earlierOffsetMs = getOffsetMs(localMs - DAY);
+	const laterOffsetMs = getOffsetMs(localMs + DAY);
+	const isValidOffset = offsetMs => getOffsetMs(localMs - offsetMs) === offsetMs;
+	const offsetMs = [earlierOffsetMs, laterOffsetMs].find(isValidOffset) ?? earlierOffsetMs;
+	return toIso(localMs - offsetMs);
 }
 
 /** "CST" */

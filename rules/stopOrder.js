@@ -58,8 +58,10 @@ export function previousStepAt(load, stopId) {
 	return latest(load.stops[index - 1]?.departedAt, arrivedAt, checkedInAt, atDoorAt, offSiteAt);
 }
 
-const countOffSiteWaits = ({ events }, stopId) =>
-	events.filter(event => event.stopId === stopId && event.kind === "waitOffSite").length;
+export function hasReachedWaitLimit({ events }, stopId) {
+	const waits = events.filter(event => event.stopId === stopId && event.kind === "waitOffSite");
+	return waits.length >= MAX.offSiteWaitsPerStop;
+}
 
 /** Why this event can't be recorded on this load, or null if it can. */
 export function eventRefusal(load, { stopId, kind, at }) {
@@ -69,7 +71,7 @@ export function eventRefusal(load, { stopId, kind, at }) {
 		return "The load was cancelled before this step.";
 	if (index > 0 && load.stops[index - 1].status !== "departed") return "An earlier stop is still open.";
 	if (!allowsEvent(load.stops[index], kind)) return EVENTS[kind].refusal;
-	if (kind === "waitOffSite" && countOffSiteWaits(load, stopId) >= MAX.offSiteWaitsPerStop)
+	if (kind === "waitOffSite" && hasReachedWaitLimit(load, stopId))
 		return `A stop can have at most ${MAX.offSiteWaitsPerStop} waits off site.`;
 	if (toMs(at) < previousStepAt(load, stopId)) return "This step is dated before the one that it follows.";
 	return null;

@@ -10,9 +10,12 @@ import { CARRIER, CUSTOMERS, FACILITIES } from "./places.js";
 export async function loadDemoCompany(url, databaseUrl) {
 	const emails = Object.values(LOGINS).flat();
 	const queryByEmails = sql => queryAt(databaseUrl, sql, [emails]);
-	const isDemoCompany = "id IN (SELECT company_id FROM users WHERE email = ANY($1))";
+	const demoCompanyCondition = "id IN (SELECT company_id FROM users WHERE email = ANY($1))";
 	// Approval is the last step, so an unapproved demo was interrupted. Its logins are freed for a new one.
-	if ((await queryByEmails(`SELECT FROM companies WHERE approved AND ${isDemoCompany}`)).length) return;
+	const approvedCompanies = await queryByEmails(
+		`SELECT FROM companies WHERE approved AND ${demoCompanyCondition}`,
+	);
+	if (approvedCompanies.length > 0) return;
 	await queryByEmails("UPDATE users SET email = NULL, deactivated_at = now() WHERE email = ANY($1)");
 
 	const join = fields => signUp(url, { password: PASSWORD, ...fields });
@@ -47,5 +50,5 @@ export async function loadDemoCompany(url, databaseUrl) {
 	}
 	await addDemoClaims(dispatcher, finished);
 	await backdateClaims(databaseUrl, companyId);
-	await queryByEmails(`UPDATE companies SET approved = true WHERE ${isDemoCompany}`);
+	await queryByEmails(`UPDATE companies SET approved = true WHERE ${demoCompanyCondition}`);
 }

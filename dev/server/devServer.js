@@ -5,7 +5,7 @@ import { readSettings } from "@docktally/backend/config/settings.js";
 import { startServer } from "@docktally/backend/startServer.js";
 import cors from "cors";
 import express from "express";
-import { mailboxRoutes, pretendMailer } from "./mailbox.js";
+import { mailboxRoutes, inMemoryMailer } from "./mailbox.js";
 import { pretendPushSender, pushRoutes } from "./pushes.js";
 
 // Open to the local network, so that a phone can reach it.
@@ -21,7 +21,7 @@ export function startDevServer(variables) {
 	const settings = readSettings({ ...DEFAULTS, ...variables });
 	return startServer({
 		settings,
-		mailer: pretendMailer,
+		mailer: inMemoryMailer,
 		pushSender: pretendPushSender,
 		photoStore: diskPhotoStore(settings),
 		app: express().use(cors({ maxAge: 600 }), mailboxRoutes, pushRoutes, createApp(settings)),

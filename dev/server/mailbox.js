@@ -3,7 +3,7 @@ import { Router } from "express";
 const messages = [];
 
 /** Keeps each mail for /dev/mail to show, and sends none. */
-export const pretendMailer = {
+export const inMemoryMailer = {
 	async send(message) {
 		messages.push(message);
 		return { rejectedErrors: [] };

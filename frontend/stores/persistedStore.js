@@ -36,8 +36,11 @@ export function createPersistedStore(key, initial, { isCache, isPerTab } = {}) {
 	}
 
 	// A tab with stale state would overwrite what another tab has stored.
-	if (Platform.OS === "web" && !isPerTab)
-		window.addEventListener("storage", event => event.key === name && store.persist.rehydrate());
+	if (Platform.OS === "web" && !isPerTab) {
+		window.addEventListener("storage", event => {
+			if (event.key === name) store.persist.rehydrate();
+		});
+	}
 
 	store.read = () => (loading ??= loadState()).then(store.getState);
 	store.update = change => store.read().then(() => store.setState(change));

@@ -23,11 +23,18 @@ test("a load turns active at its first arrival and completed at its last departu
 	assert.equal(stops[0].checkedInAt, undefined);
 });
 
-test("an eleventh wait off site at one stop is refused", () => {
+function getNextWaitRefusal(waitCount) {
 	const wait = step("first", "waitOffSite", "09:00");
 	const load = after(step("first", "arrive", "08:00"));
-	assert.equal(eventRefusal({ ...load, events: Array(9).fill(wait) }, wait), null);
-	assert.match(eventRefusal({ ...load, events: Array(10).fill(wait) }, wait), /at most 10 waits/);
+	return eventRefusal({ ...load, events: Array(waitCount).fill(wait) }, wait);
+}
+
+test("a tenth wait off site at one stop is accepted", () => {
+	assert.equal(getNextWaitRefusal(9), null);
+});
+
+test("an eleventh wait off site at one stop is refused", () => {
+	assert.match(getNextWaitRefusal(10), /at most 10 waits/);
 });
 
 test("steps out of order are refused with their reason", () => {

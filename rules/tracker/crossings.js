@@ -14,8 +14,8 @@ const JUST_OUTSIDE_MS = 5 * MINUTE;
 export function dateEntry(fix, { cue, lastOutside }) {
 	const wasCued = cue?.inside && fix.at - cue.at < SILENCE_MS;
 	const at = wasCued ? cue.at : fix.at;
-	const wasSeen = at - lastOutside?.at <= (wasCued ? SILENCE_MS : JUST_OUTSIDE_MS);
-	return { at, fix, estimated: !wasSeen };
+	const maxGapMs = wasCued ? SILENCE_MS : JUST_OUTSIDE_MS;
+	return { at, fix, estimated: !lastOutside || at - lastOutside.at > maxGapMs };
 }
 
 /** Dates an exit at its first fix. For a truck long gone, at the system's Exit or the last sign of it. */

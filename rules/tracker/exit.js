@@ -8,26 +8,26 @@ import { SETTLED_MS, SILENT_STAY, wentSilentAtPin, wentSilentInside } from "./st
 // Outliers come in pairs: as a receiver loses and regains its lock, or from one misplaced access point.
 const MIN_OUTSIDE_FIX_COUNT = 3;
 
-const isFurther = (fix, earlier, { fence }) =>
+const isFartherFromPin = (fix, earlier, { fence }) =>
 	metersBetween(fix, fence) > metersBetween(earlier, fence) + DRIFT_M;
 
-const hasHalted = stay => stay.last.stationaryMs >= DRIVING_WINDOW_MS;
+const endsStationary = stay => stay.last.stationaryMs >= DRIVING_WINDOW_MS;
 
-const isStationary = ({ first, last }) => last.stationaryMs >= last.at - first.at;
+const isStationaryRun = ({ first, last }) => last.stationaryMs >= last.at - first.at;
 
 const startsWithJump = ({ stay, exit }) => metersBetween(stay.last, exit.first) > 2 * DRIFT_M;
 
 /** Whether a stationary truck jumped out of the fence, with too few fixes since to show a drive. */
 export const isUnprovenExit = visit =>
-	hasHalted(visit.stay) && startsWithJump(visit) && visit.exit.fixCount < MIN_OUTSIDE_FIX_COUNT;
+	endsStationary(visit.stay) && startsWithJump(visit) && visit.exit.fixCount < MIN_OUTSIDE_FIX_COUNT;
 
 /** Whether `fix`, which is inside again, shows that the fixes of the exit were outliers. */
 export function isFalseExit(visit, fix) {
 	const { entry, stay, exit } = visit;
 	if (!couldReach(exit.last, fix)) return true;
 	if (entry.estimated) return false;
-	const isRoundTrip = startsWithJump(visit) && isStationary(exit) && isSamePosition(stay.last, fix);
-	if (isRoundTrip && hasHalted(stay)) return true;
+	const isRoundTrip = startsWithJump(visit) && isStationaryRun(exit) && isSamePosition(stay.last, fix);
+	if (isRoundTrip && endsStationary(stay)) return true;
 	const spansSilence = fix.at - stay.last.at >= SILENT_STAY.minMs;
 	return spansSilence && (isUnprovenExit(visit) || (isRoundTrip && exit.fixCount === 1));
 }
@@ -39,10 +39,9 @@ export const keepsEntry = ({ entry, stay, exit }, fix) =>
 /** Whether the fixes since `previousExit` were stale repeats of the dock's position, while the truck drove on. */
 function resumesExit({ previousExit, stay }, fix, watch) {
 	if (!previousExit || fix.at - previousExit.last.at > SETTLED_MS) return false;
-	const wasOutbound = isFurther(previousExit.last, previousExit.first, watch);
-	return (
-		(wasOutbound || stay.last.at === previousExit.returnedAt) && isFurther(fix, previousExit.last, watch)
-	);
+	const wasOutbound = isFartherFromPin(previousExit.last, previousExit.first, watch);
+	const hadOneFixInside = stay.last.at === previousExit.returnedAt;
+	return (wasOutbound || hadOneFixInside) && isFartherFromPin(fix, previousExit.last, watch);
 }
 
 function startExit(visit, fix, watch) {
@@ -62,8 +61,8 @@ export function confirmsDeparture(visit, watch) {
 	const { entry, exit } = visit;
 	const spansSilence = exit.last.at - exit.first.at >= SILENT_STAY.minMs;
 	if (entry && isUnprovenExit(visit) && spansSilence && !isAtRoadSpeed(exit.first, exit.last)) return false;
-	if (isFurther(exit.last, exit.first, watch)) return true;
-	const isAccessPoint = entry && isStationary(exit) && isDegraded(exit.last, entry.fix);
+	if (isFartherFromPin(exit.last, exit.first, watch)) return true;
+	const isAccessPoint = entry && isStationaryRun(exit) && isDegraded(exit.last, entry.fix);
 	return exit.fixCount >= MIN_OUTSIDE_FIX_COUNT && !isAccessPoint;
 }
 
@@ -72,5 +71,5 @@ export function confirmsSilentStay(visit, fix, watch) {
 	const { stay, exit } = visit;
 	if (!exit) return Boolean(stay) && wentSilentAtPin(visit, fix, watch);
 	// A receiver that reports this often while driving was silent because the truck was parked.
-	return exit.endsSilence && fix.at - exit.first.at < SETTLED_MS && isFurther(fix, exit.first, watch);
+	return exit.endsSilence && fix.at - exit.first.at < SETTLED_MS && isFartherFromPin(fix, exit.first, watch);
 }

@@ -9,7 +9,7 @@ const YARD_SPEED_MPS = 4;
 // A burst of outliers is short in count or in duration, so a jump is confirmed by a run that exceeds both.
 const MOVING_RUN = { fixCount: 3, durationMs: 3 * MINUTE };
 const STATIONARY_RUN = { fixCount: 2, durationMs: 3 * MINUTE };
-// Not enough after fixes that showed the truck driving: those were live, and cannot have been stale.
+// Applies only if the truck was not driving before the jump, since only then can those fixes have been stale.
 const DENSE_RUN = { fixCount: 7, durationMs: 15 * SECOND };
 /** A truck that has not covered DRIFT_M in this time is not driving. */
 export const DRIVING_WINDOW_MS = 30 * SECOND;
@@ -48,9 +48,10 @@ function extendsPendingRun({ last, pending }, fix) {
 function confirmsJump({ last, isDriving }, run) {
 	// A misplaced Wi-Fi access point gives one wrong position for as long as the satellites are hidden.
 	if (!hasMoved(run) && isDegraded(run.at(-1), last)) return false;
-	const reaches = ({ fixCount, durationMs }) =>
+	const meetsThreshold = ({ fixCount, durationMs }) =>
 		run.length >= fixCount && run.at(-1).at - run[0].at >= durationMs;
-	return reaches(hasMoved(run) ? MOVING_RUN : STATIONARY_RUN) || (!isDriving && reaches(DENSE_RUN));
+	if (!isDriving && meetsThreshold(DENSE_RUN)) return true;
+	return meetsThreshold(hasMoved(run) ? MOVING_RUN : STATIONARY_RUN);
 }
 
 function advanceFilter({ last, origin, previous }, fix) {

@@ -22,9 +22,15 @@ export function trackingPlan(state, watches, now) {
 		.filter(watch => getFence(state, watch))
 		.slice(0, MOST_FENCES)
 		.map(watch => ({ stopId: watch.stop.id, ...getFence(state, watch) }));
-	const unplaced = watches.filter(watch => !getFence(state, watch)).map(watch => watch.arrivedAt);
-	const doubts = [filter.pending[0]?.at, ...unplaced, ...Object.values(visits).flatMap(unsettledSince)];
-	if (doubts.some(at => at && now - at < SETTLING_MS)) return { fences, pace: "settling" };
+	const unanchoredArrivalTimes = watches
+		.filter(watch => !getFence(state, watch))
+		.map(watch => watch.arrivedAt);
+	const unconfirmedTimes = [
+		filter.pending[0]?.at,
+		...unanchoredArrivalTimes,
+		...Object.values(visits).flatMap(unsettledSince),
+	];
+	if (unconfirmedTimes.some(at => at && now - at < SETTLING_MS)) return { fences, pace: "settling" };
 	const isFar = ({ fence, arrivedAt }) =>
 		!arrivedAt && filter.last && metersBetween(filter.last, fence) > NEAR_M;
 	return { fences, pace: watches.every(isFar) ? "far" : "near" };

@@ -29,15 +29,16 @@ export const startStay = (fix, watch, durationMs = 0) => ({
 });
 
 export function extendStay(stay, fix, watch) {
-	const isStanding = metersBetween(stay.stand, fix) <= STAND.withinM && !(fix.speedMps > STAND.underMps);
+	const reportsMotion = fix.speedMps > STAND.underMps;
+	const isStationary = metersBetween(stay.stand, fix) <= STAND.withinM && !reportsMotion;
 	return {
 		first: stay.first,
 		last: fix,
-		stand: isStanding ? stay.stand : fix,
+		stand: isStationary ? stay.stand : fix,
 		durationMs: stay.durationMs + fix.at - stay.last.at,
 		fixCount: stay.fixCount + 1,
 		droveIn: stay.droveIn || !isNearPin(fix, watch),
-		standsAtPin: isStanding && isNearPin(fix, watch) && fix.at - stay.stand.at >= STAND.ms,
+		standsAtPin: isStationary && isNearPin(fix, watch) && fix.at - stay.stand.at >= STAND.ms,
 	};
 }
 

@@ -28,11 +28,11 @@ const mapByKey = (watches, getValue) =>
 export const getFence = (track, { fence, stop }) => fence ?? track.anchors[stop.id]?.fence;
 
 function reduceVisit(track, watch, observations) {
-	const fenced = { ...watch, fence: getFence(track, watch) };
+	const fencedWatch = { ...watch, fence: getFence(track, watch) };
 	const from = watch.from ?? track.watchedFrom[watch.key];
 	let visit = track.visits[watch.key] ?? {};
-	for (const observation of observations.filter(({ at }) => fenced.fence && at >= from)) {
-		if (!isCue(observation)) visit = applyFix(visit, observation, fenced);
+	for (const observation of observations.filter(({ at }) => fencedWatch.fence && at >= from)) {
+		if (!isCue(observation)) visit = applyFix(visit, observation, fencedWatch);
 		else if (observation.stopId === watch.stop.id) visit = visitAfterCue(visit, observation);
 	}
 	return visit;
@@ -62,18 +62,22 @@ function updateAnchors(track, fixes, watches) {
  * The reducer. An observation is a fix, or a fence event as `{at, stopId, inside}`, and they may come in
  * any order. With no `watches`, the state is cleared.
  */
-export function addObservations(before, observations, watches, now) {
+export function addObservations(storedTrack, observations, watches, now) {
 	if (!watches.length) return NO_TRACK;
 	// After the phone's clock is put back, the stored fixes would be later than every new one.
-	const track = before.at > now + CLOCK_SLACK_MS ? NO_TRACK : before;
-	const overflow = Math.max(0, track.buffer.length - BUFFER_SIZE);
-	const valid = observations.filter(one => one.at <= now + CLOCK_SLACK_MS && (isCue(one) || isUsable(one)));
+	const track = storedTrack.at > now + CLOCK_SLACK_MS ? NO_TRACK : storedTrack;
+	const overflowCount = Math.max(0, track.buffer.length - BUFFER_SIZE);
+	const validObservations = observations.filter(
+		observation => observation.at <= now + CLOCK_SLACK_MS && (isCue(observation) || isUsable(observation)),
+	);
 	return {
-		...reduceObservations(track, track.buffer.slice(0, overflow), watches),
+		...reduceObservations(track, track.buffer.slice(0, overflowCount), watches),
 		at: now,
-		buffer: [...track.buffer.slice(overflow), ...valid].sort((one, other) => one.at - other.at),
+		buffer: [...track.buffer.slice(overflowCount), ...validObservations].sort(
+			(one, other) => one.at - other.at,
+		),
 		watchedFrom: mapByKey(watches, ({ key }) => track.watchedFrom[key] ?? now - CLOCK_SLACK_MS),
-		anchors: updateAnchors(track, valid.filter(isUsable), watches),
+		anchors: updateAnchors(track, validObservations.filter(isUsable), watches),
 	};
 }
 

@@ -13,7 +13,7 @@ import { extendStay, hasStopped, isEarly, SETTLED_MS, startStay } from "./stay.j
 
 const resetVisit = ({ lastOutside, cue, wentToWait }) => ({ lastOutside, cue, wentToWait });
 
-const isConfirmed = (visit, fix, watch) =>
+const isStayConfirmed = (visit, fix, watch) =>
 	visit.stayed || (!visit.wentToWait && fix.at >= watch.seenOnSiteAt);
 
 /** The visit with `fix` added to its stay. A return after a real exit starts a new stay. */
@@ -21,13 +21,13 @@ function updateStay(visit, fix, watch) {
 	const { stay, exit } = visit;
 	if (!stay) return { ...visit, stay: startStay(fix, watch) };
 	if (!exit || isFalseExit(visit, fix)) return { ...visit, stay: extendStay(stay, fix, watch) };
-	if (!keepsEntry(visit, fix) && !isConfirmed(visit, fix, watch))
+	if (!keepsEntry(visit, fix) && !isStayConfirmed(visit, fix, watch))
 		return { ...resetVisit(visit), stay: startStay(fix, watch) };
 	return { ...visit, stay: startStay(fix, watch, exit.isCertain ? 0 : stay.durationMs) };
 }
 
-function applyInsideFix(before, fix, watch) {
-	const visit = updateStay(before, fix, watch);
+function applyInsideFix(previousVisit, fix, watch) {
+	const visit = updateStay(previousVisit, fix, watch);
 	const outsideAt = visit.lastOutside?.at ?? 0;
 	const isHereForAnother = isEarly(fix.at, watch) && watch.sharedUntil > outsideAt;
 	if (isHereForAnother && !visit.entry) return resetVisit(visit);
@@ -40,18 +40,18 @@ function applyInsideFix(before, fix, watch) {
 	};
 	// A tap confirms the stay, unless a later fix was outside.
 	const wasTapped = fix.at >= watch.arrivedAt && outsideAt < watch.arrivedAt;
-	if (!isConfirmed(before, fix, watch) && !wasTapped && !hasStopped(next, watch)) return next;
+	if (!isStayConfirmed(previousVisit, fix, watch) && !wasTapped && !hasStopped(next, watch)) return next;
 	const isSettled = !visit.parked || fix.stationaryMs >= SETTLED_MS;
 	const parksHere = isSettled && metersBetween(fix, watch.fence) <= watch.fence.radiusM;
 	return { ...next, stayed: true, parked: parksHere ? fix : visit.parked };
 }
 
-function applyOutsideFix(before, fix, watch, isCertain) {
-	const stayed = isConfirmed(before, fix, watch) || confirmsSilentStay(before, fix, watch);
-	if (!stayed && !before.entry) return { ...before, lastOutside: fix };
+function applyOutsideFix(previousVisit, fix, watch, isCertain) {
+	const stayed = isStayConfirmed(previousVisit, fix, watch) || confirmsSilentStay(previousVisit, fix, watch);
+	if (!stayed && !previousVisit.entry) return { ...previousVisit, lastOutside: fix };
 
-	const exit = extendExit(before, fix, watch, isCertain);
-	const visit = { ...before, lastOutside: fix, stayed, exit };
+	const exit = extendExit(previousVisit, fix, watch, isCertain);
+	const visit = { ...previousVisit, lastOutside: fix, stayed, exit };
 	if (fix.at - exit.first.at < SETTLED_MS) return visit;
 	if (!stayed) return isUnprovenExit(visit) ? visit : resetVisit(visit);
 	if (fix.at < watch.arrivedAt) return resetVisit(visit);
@@ -66,7 +66,7 @@ function applyOutsideFix(before, fix, watch, isCertain) {
  */
 export function applyFix(visit, fix, watch) {
 	if (visit.gone) return visit;
-	const neighbour = isConfirmed(visit, fix, watch) ? watch.nextFence : watch.previousFence;
+	const neighbour = isStayConfirmed(visit, fix, watch) ? watch.nextFence : watch.previousFence;
 	const side = sideOf(fix, { fence: watch.fence, parked: visit.parked, neighbour });
 	if (side === "unsure") return visit;
 	const next =

@@ -1,4 +1,4 @@
-import { lastStandingPayment, moveChanges, moveRefusal } from "@docktally/rules/claimLedger";
+import { getLastEffectivePayment, moveChanges, moveRefusal } from "@docktally/rules/claimLedger";
 import { conflict } from "../../errors.js";
 import { afterLoadChange } from "../loads/loadChanges.js";
 import { findLoad, lockLoad } from "../loads/loadReader.js";
@@ -40,6 +40,6 @@ export const moveClaim = (scope, id, move, work) =>
 // Dated as the payment was, so that the two cancel out in any period.
 export const undoPayment = (scope, id, move) =>
 	moveClaim(scope, id, { ...move, kind: "paymentUndone" }, (tx, claim) => {
-		const { cents, at } = lastStandingPayment(claim.entries);
+		const { cents, at } = getLastEffectivePayment(claim.entries);
 		return { entry: { kind: "payment", cents: -cents, at } };
 	});

@@ -54,7 +54,7 @@ export function PickerField({
 			{open && (
 				<PickerSheet
 					title={label}
-					noneLabel={optional && record && placeholder}
+					noneLabel={optional && record ? placeholder : undefined}
 					onPick={pickRecord}
 					onClose={() => setOpen(false)}
 					{...sheet}

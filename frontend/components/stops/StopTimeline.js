@@ -12,8 +12,14 @@ import { Text } from "../Text";
 
 const SOURCE_TONES = { GPS: "green", Manual: "muted" };
 
+function describeSource(event) {
+	if (event.held) return "Confirming";
+	if (event.unsent) return "Not sent yet";
+	return sourceLabel(event);
+}
+
 function SourcePill({ event, showsAccuracy }) {
-	const source = (event.held && "Confirming") || (event.unsent && "Not sent yet") || sourceLabel(event);
+	const source = describeSource(event);
 	const hasAccuracy = showsAccuracy && source === "GPS" && event.accuracyM > 0;
 	const label = hasAccuracy ? `GPS ±${formatDistance(event.accuracyM)}` : source;
 	return <Pill label={label} tone={SOURCE_TONES[source] ?? "amber"} />;

@@ -2,7 +2,7 @@ import {
 	allowsMove,
 	isDraft,
 	isUnpaid,
-	lastStandingPayment,
+	getLastEffectivePayment,
 	MARKED_STATUSES,
 } from "@docktally/rules/claimLedger";
 import { formatMoney } from "@docktally/rules/format";
@@ -21,7 +21,7 @@ import { useClaimPost } from "./useClaimPost";
 function UndoPaymentButton({ claim }) {
 	const { run, busy } = useAction(useClaimPost(claim), {
 		question: {
-			title: `Undo the payment of ${formatMoney(lastStandingPayment(claim.entries).cents)}?`,
+			title: `Undo the payment of ${formatMoney(getLastEffectivePayment(claim.entries).cents)}?`,
 			message: "It is owed again. The history keeps both entries.",
 			yes: "Undo payment",
 			danger: true,

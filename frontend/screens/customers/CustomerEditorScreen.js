@@ -23,10 +23,13 @@ const NEW_CUSTOMER = {
 
 const WhileOn = ({ name, children }) => (useWatch({ name }) ? children : null);
 
-const NoMailWarning = () =>
-	!useServerConfig().mail && (
+function NoMailWarning() {
+	const canMail = useServerConfig().mail;
+	if (canMail) return null;
+	return (
 		<Banner message="This server can't send e-mail, so no notice will go out. Ask whoever runs it to set up mail." />
 	);
+}
 
 function saveCustomer({ id, hasTerms, policy, ...fields }) {
 	const customer = { ...fields, policy: hasTerms ? policy : null };

@@ -1,6 +1,7 @@
 import { dotted, formatCount, formatMinutes, formatMoney } from "@docktally/rules/format";
 import { laneLabel } from "@docktally/rules/labels";
 import { formatLocal } from "@docktally/rules/localTime";
+import { toMs } from "@docktally/rules/units";
 import { FactRow, ItemRow } from "../../components/ItemRow";
 import { Divider } from "../../components/Layout";
 import { RecordList } from "../../components/lists/RecordList";
@@ -58,13 +59,17 @@ const Totals = ({ totals: { days, cents, minutes, loadCount } }) => (
 	</>
 );
 
+/** The completed loads among `loads`, most recently completed first. */
+const listCompletedLoads = loads =>
+	loads.filter(load => load.status === "completed").sort((a, b) => toMs(b.completedAt) - toMs(a.completedAt));
+
 export function HistoryScreen({ navigation }) {
 	const loads = usePages("/me/history");
 	const totals = useApi("/me/totals");
 	const refetch = () => Promise.all([loads.refetch(), totals.refetch()]);
 	useLoadChanges(refetch);
-	const storedLoads = useDriverLoads().data?.filter(load => load.status === "completed");
-	const offlineLoads = loads.error && storedLoads?.length ? storedLoads.reverse() : undefined;
+	const storedHistory = listCompletedLoads(useDriverLoads().data ?? []);
+	const offlineLoads = loads.error && storedHistory.length > 0 ? storedHistory : undefined;
 	return (
 		<Screen fixed narrow title="History">
 			<RecordList

@@ -3,8 +3,7 @@ import { paperworkRequest } from "@docktally/rules/paperworkRequest";
 import { toMs } from "@docktally/rules/units";
 import { useNavigation } from "@react-navigation/native";
 import { Banner } from "../../components/Banner";
-import { useUploads } from "../../hooks/useUploads";
-import { documentsOf } from "../../stores/uploadsStore";
+import { useDocuments } from "../../hooks/useDocuments";
 
 const findLastDepartedStop = loads =>
 	loads
@@ -12,26 +11,35 @@ const findLastDepartedStop = loads =>
 		.sort((one, other) => toMs(one.departedAt) - toMs(other.departedAt))
 		.at(-1);
 
-function getMessage(load, lastStop) {
+/** The banner's `{message, stopId?}` for `load`, or null if it needs none. */
+function getPrompt(load, lastStop) {
 	const request = paperworkRequest(load);
-	if (request) return `${load.reference}: ${request.body}`;
-	const isMissing = load.stops.includes(lastStop) && !hasRequiredDocument(lastStop, load.documents);
-	return isMissing
-		? `The ${requiredDocumentType(lastStop)} from ${lastStop.facility.name} is missing.`
-		: null;
+	if (request) return { message: `${load.reference}: ${request.body}` };
+	if (!load.stops.includes(lastStop) || hasRequiredDocument(lastStop, load.documents)) return null;
+	return {
+		message: `The ${requiredDocumentType(lastStop)} from ${lastStop.facility.name} is missing.`,
+		stopId: lastStop.id,
+	};
 }
 
-/** Asks for the paperwork that a dispatcher requested, and for that of the stop that the truck left last. */
-export function PaperworkBanners({ loads }) {
+function PaperworkBanner({ load, lastStop }) {
 	const navigation = useNavigation();
-	const uploads = useUploads();
+	const documents = useDocuments(load);
+	const prompt = getPrompt({ ...load, documents }, lastStop);
+	if (!prompt) return null;
+	const openDocumentForm = () =>
+		navigation.navigate("AddDocument", { loadId: load.id, stopId: prompt.stopId });
+	return (
+		<Banner
+			icon="document-text-outline"
+			message={prompt.message}
+			action={{ label: "Add photo", onPress: openDocumentForm }}
+		/>
+	);
+}
+
+/** Prompts for the documents that a dispatcher requested, and for that of the last departed stop. */
+export function PaperworkBanners({ loads }) {
 	const lastStop = findLastDepartedStop(loads);
-	return loads.map(load => {
-		const message = getMessage({ ...load, documents: documentsOf(load, uploads) }, lastStop);
-		const action = {
-			label: "Add photo",
-			onPress: () => navigation.navigate("AddDocument", { loadId: load.id }),
-		};
-		return message && <Banner key={load.id} icon="document-text-outline" message={message} action={action} />;
-	});
+	return loads.map(load => <PaperworkBanner key={load.id} load={load} lastStop={lastStop} />);
 }

@@ -1,5 +1,6 @@
 import { isOnSite } from "@docktally/rules/loadStatus";
 import { hasRequiredDocument, requiredDocumentType } from "@docktally/rules/paperwork";
+import { hasReachedWaitLimit } from "@docktally/rules/stopOrder";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { Button } from "../../components/Button";
@@ -29,7 +30,7 @@ const STEPS = {
 
 const NEXT_STEP = { pending: "arrive", arrived: "checkIn", checkedIn: "atDoor" };
 
-/** `[isLocked, lock]`: buttons are disabled for DOUBLE_TAP_MS after `lock()`. */
+/** `[isLocked, lockButtons]`: buttons are disabled for DOUBLE_TAP_MS after `lockButtons()`. */
 function useTapLock() {
 	const [isLocked, setIsLocked] = useState(false);
 	useEffect(() => {
@@ -57,14 +58,16 @@ function StepButton({ stop, step, onTaken, ...button }) {
 	return <Button label={label} onPress={handlePress} {...button} />;
 }
 
-/** The one big button: the stop's next step, then its paperwork, then the departure unless `hidesDeparture`. */
+/** The primary button: the stop's next step, then its paperwork, then the departure unless `hidesDeparture`. */
 export function NextAction({ load, stop, hidesDeparture }) {
 	const navigation = useNavigation();
 	const hasDocument = hasRequiredDocument(stop, useDocuments(load));
-	const [isLocked, lock] = useTapLock();
+	const [isLocked, lockButtons] = useTapLock();
 	const step = NEXT_STEP[stop.status];
 	if (step)
-		return <StepButton big kind="primary" stop={stop} step={step} disabled={isLocked} onTaken={lock} />;
+		return (
+			<StepButton big kind="primary" stop={stop} step={step} disabled={isLocked} onTaken={lockButtons} />
+		);
 	if (hasDocument && !hidesDeparture) return <StepButton big stop={stop} step="depart" disabled={isLocked} />;
 	return (
 		<Button
@@ -79,14 +82,17 @@ export function NextAction({ load, stop, hidesDeparture }) {
 }
 
 export function StopActions({ load, stop }) {
-	const [isLocked, lock] = useTapLock();
+	const [isLocked, lockButtons] = useTapLock();
 	const waitStep = stop.offSiteAt ? "backOnSite" : "waitOffSite";
+	const isWaitStepAllowed = waitStep === "backOnSite" || !hasReachedWaitLimit(load, stop.id);
 	return (
 		<>
 			<NextAction hidesDeparture load={load} stop={stop} />
 			{isOnSite(stop) && (
 				<Row wrap>
-					<StepButton grow stop={stop} step={waitStep} disabled={isLocked} onTaken={lock} />
+					{isWaitStepAllowed && (
+						<StepButton grow stop={stop} step={waitStep} disabled={isLocked} onTaken={lockButtons} />
+					)}
 					<StepButton grow stop={stop} step="depart" />
 				</Row>
 			)}

@@ -24,8 +24,8 @@ export function ImportPreview({ kind, file, onSaved, onStartOver }) {
 		staleTime: "static",
 		gcTime: 0,
 	});
-	const mergeChoices = (name, more) =>
-		setChoices(before => ({ ...before, [name]: { ...before[name], ...more } }));
+	const mergeChoices = (name, changes) =>
+		setChoices(previous => ({ ...previous, [name]: { ...previous[name], ...changes } }));
 	const editTerms = () => setEditingTerms(true);
 
 	const footer = query.data && (

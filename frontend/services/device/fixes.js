@@ -11,7 +11,7 @@ export const toFix = ({ timestamp, coords, mocked }) => ({
 	mocked,
 });
 
-/** Resolves to the fix from `request`, or to null if it rejects or times out. It has no timeout of its own. */
+/** Resolves to the fix from `request`, or to null if it rejects or exceeds FIX_TIMEOUT_MS. */
 export const waitForFix = request =>
 	new Promise(resolve => {
 		const timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);

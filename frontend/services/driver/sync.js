@@ -33,7 +33,8 @@ async function syncWithServer() {
 	}
 }
 
-export const isSyncDue = () => Date.now() - lastAttemptAt >= SYNC_INTERVAL_MS;
+// The difference is negative after the phone's clock is set back.
+export const isSyncDue = () => Math.abs(Date.now() - lastAttemptAt) >= SYNC_INTERVAL_MS;
 
 /** Holds the next exchange back until `work` is done. */
 export const beforeNextSync = work => inTurn(work);

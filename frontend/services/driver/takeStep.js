@@ -31,5 +31,8 @@ export async function takeStep(stopId, kind) {
 	const queued = queueTap(stopId, kind);
 	if (reading) beforeNextSync(async () => addEvidence(await queued, await reading)).catch(console.warn);
 	await queued;
-	setTimeout(() => Promise.all([runDuties(), syncDriver()]), RENDER_DELAY_MS);
+	setTimeout(() => {
+		runDuties();
+		syncDriver();
+	}, RENDER_DELAY_MS);
 }

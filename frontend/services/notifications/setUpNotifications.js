@@ -38,6 +38,9 @@ export function setUpNotifications() {
 	openTappedLoads();
 
 	// The spare way in which a closed app hears of a load, and sends what it holds.
-	device.backgroundRefresh.onWake(() => syncDriver().then(() => Promise.all([reportStatus(), sendPhotos()])));
+	device.backgroundRefresh.onWake(async () => {
+		await syncDriver();
+		await Promise.all([reportStatus(), sendPhotos()]);
+	});
 	addDuty(oneAtATime(async () => device.backgroundRefresh.setEnabled(await isDriving())));
 }

@@ -22,7 +22,10 @@ async function handleLocationTask({ error, fixes = [], cues = [] }) {
 
 export function setUpTracking() {
 	device.location.onWake(handleLocationTask);
-	// The report needs the network, so the duty does not wait for it.
-	addDuty(() => follow().then(() => void reportStatus()));
+	addDuty(async () => {
+		await follow();
+		// Not awaited, because it needs the network.
+		reportStatus();
+	});
 	trackingStore.subscribe((now, before) => now.status !== before.status && reportStatus());
 }

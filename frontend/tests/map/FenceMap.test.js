@@ -32,19 +32,33 @@ test("with a token, Mapbox's tiles replace the system's, under the pin, the circ
 	expect(screen.getAllByRole("link")).toHaveLength(3);
 });
 
-test("with no token there are no tiles or credits, and a tap or a drag places the pin", async () => {
+/** Returns the mock that the map gets as `onMovePin`. */
+async function renderEditableMap() {
 	const onMovePin = jest.fn();
 	await renderMap(<FenceMap fence={FACILITY} height={240} onMovePin={onMovePin} />);
+	return onMovePin;
+}
+
+const createMapEvent = (latitude, longitude) => ({ nativeEvent: { coordinate: { latitude, longitude } } });
+
+test("with no token there are no tiles or credits", async () => {
+	await renderEditableMap();
 	expect(findByProp("urlTemplate")).toBeUndefined();
 	expect(screen.queryByRole("link")).toBeNull();
+});
+
+test("a tap moves the pin", async () => {
+	const onMovePin = await renderEditableMap();
 	fireEvent(findByProp("mapType"), "mapReady");
-	fireEvent(findByProp("mapType"), "press", {
-		nativeEvent: { coordinate: { latitude: 35.12345678, longitude: -89 } },
-	});
-	fireEvent(findByProp("coordinate"), "dragEnd", {
-		nativeEvent: { coordinate: { latitude: 36, longitude: -90 } },
-	});
-	expect(onMovePin.mock.calls).toEqual([[{ lat: 35.123457, lon: -89 }], [{ lat: 36, lon: -90 }]]);
+	fireEvent(findByProp("mapType"), "press", createMapEvent(35.12345678, -89));
+	expect(onMovePin.mock.calls).toEqual([[{ lat: 35.123457, lon: -89 }]]);
+});
+
+test("a drag moves the pin", async () => {
+	const onMovePin = await renderEditableMap();
+	fireEvent(findByProp("mapType"), "mapReady");
+	fireEvent(findByProp("coordinate"), "dragEnd", createMapEvent(36, -90));
+	expect(onMovePin.mock.calls).toEqual([[{ lat: 36, lon: -90 }]]);
 });
 
 test("without a Google key, only Android draws plain views in place of a map", async () => {
@@ -55,10 +69,7 @@ test("without a Google key, only Android draws plain views in place of a map", a
 });
 
 test("a tap before the map has loaded does not move the pin", async () => {
-	const onMovePin = jest.fn();
-	await renderMap(<FenceMap fence={FACILITY} height={240} onMovePin={onMovePin} />);
-	fireEvent(findByProp("mapType"), "press", {
-		nativeEvent: { coordinate: { latitude: 35, longitude: -89 } },
-	});
+	const onMovePin = await renderEditableMap();
+	fireEvent(findByProp("mapType"), "press", createMapEvent(35, -89));
 	expect(onMovePin).not.toHaveBeenCalled();
 });

@@ -8,14 +8,14 @@ const fixtureNames = readdirSync(__dirname).filter(name => name.endsWith(".json"
 describe.each(fixtureNames)("the storage in %s", fixtureName => {
 	let phone, load, app;
 
-	beforeEach(() => {
+	beforeEach(async () => {
 		const { storage, files } = JSON.parse(readFileSync(`${__dirname}/${fixtureName}`));
 		phone = paperworkPhone();
 		for (const [key, value] of Object.entries(storage)) phone.storage.set(key, JSON.stringify(value));
 		phone.files = new Map(Object.entries(files));
 		load = phone.server.assignLoad("ana");
 		load.stops[0].facility = stopAt("Magnolia", 0).facility;
-		phone.waitUntil("12:04");
+		await phone.waitUntil("12:04");
 		app = phone.launch();
 	});
 

@@ -78,6 +78,13 @@ test("a closed app fences a new load at its next background fix", async () => {
 	expect(phone.system.fences()).toMatchObject([{ identifier: "first" }, { identifier: "new" }]);
 });
 
+test("a background fix still fetches the loads after the clock is set back", async () => {
+	const phone = await phoneWith();
+	phone.server.loads.push({ ...loadTo(stopAt("new", 50_000)), id: "new load" });
+	await phone.at("03:00", -900).fix();
+	expect(await phone.app.currentLoads()).toHaveLength(2);
+});
+
 test("a fix that takes 10 seconds is still attached to a tapped step", async () => {
 	const phone = await phoneWith();
 	await phone.at("08:00", 40, { delayMs: 10_100 }).tap("first", "arrive");

@@ -7,9 +7,15 @@ import { useApi } from "../../../hooks/useApi";
 // A driver signs up on another device, and no socket message announces it.
 const POLL_INTERVAL_MS = 10_000;
 
-const useHasAny = (path, params) =>
-	useApi(path, { ...params, limit: 1 }, { enabled: useIsFocused(), refetchInterval: POLL_INTERVAL_MS }).data
-		?.items.length > 0;
+function useHasRecords(path, params) {
+	const isFocused = useIsFocused();
+	const { data } = useApi(
+		path,
+		{ ...params, limit: 1 },
+		{ enabled: isFocused, refetchInterval: POLL_INTERVAL_MS },
+	);
+	return Boolean(data?.items.length);
+}
 
 function Step({ done, screen, ...row }) {
 	const navigation = useNavigation();
@@ -22,8 +28,8 @@ function Step({ done, screen, ...row }) {
 
 /** Leads a new company to its first load. */
 export function FirstSteps() {
-	const hasDriver = useHasAny("/users", { role: "driver" });
-	const hasFacility = useHasAny("/facilities");
+	const hasDriver = useHasRecords("/users", { role: "driver" });
+	const hasFacility = useHasRecords("/facilities");
 	return (
 		<Card title="Get started">
 			<Step
