@@ -27,6 +27,8 @@ export const MAX = {
 	photoBytes: 8 * 1024 * 1024,
 	photoSidePx: 2000,
 	photoPixels: 50_000_000,
+	// A progressive JPEG is decoded whole, at up to 10 bytes per pixel, and a baseline one line by line.
+	progressivePhotoPixels: 16_000_000,
 	bodyBytes: 100 * 1024,
 	pageSize: 200,
 };

@@ -21,11 +21,11 @@ const resizeJpeg = (jpeg, { sidePx, quality }) =>
 async function normalizeJpeg(jpeg) {
 	// Checked first, so that no other format's decoder ever reads an upload.
 	if (!JPEG_SIGNATURE.equals(jpeg.subarray(0, JPEG_SIGNATURE.length))) rejectPhoto();
-	const { width, height, xmp, iptc } = await sharp(jpeg, { limitInputPixels: false })
+	const { width, height, isProgressive, xmp, iptc } = await sharp(jpeg, { limitInputPixels: false })
 		.metadata()
 		.catch(rejectPhoto);
-	if (width * height > MAX.photoPixels)
-		throw tooLarge(`The photo is over ${MAX.photoPixels / 1e6} megapixels.`);
+	const maxPixels = isProgressive ? MAX.progressivePhotoPixels : MAX.photoPixels;
+	if (width * height > maxPixels) throw tooLarge(`The photo is over ${maxPixels / 1e6} megapixels.`);
 
 	// The whole file is searched, since cameras append further images with EXIF of their own.
 	const hasMetadata = xmp || iptc || jpeg.includes("Exif\0");

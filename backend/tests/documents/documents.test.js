@@ -83,6 +83,12 @@ test("a 12-megapixel progressive JPEG is resized to 2000 px", async () => {
 	assert.equal((await sharp(await driver.get(`/documents/${id}/photo`)).metadata()).height, 2000);
 });
 
+test("a progressive JPEG over 16 megapixels returns 413", async () => {
+	const photo = await paperSheet(4000, 4001).jpeg({ progressive: true }).toBuffer();
+	const response = await upload(await newStop(), { photo });
+	assert.deepEqual([response.status, response.body.message], [413, "The photo is over 16 megapixels."]);
+});
+
 test("anything but a whole JPEG within the limits is refused with its reason, and leaves nothing", async () => {
 	const stop = await newStop();
 	const before = fileCount();
